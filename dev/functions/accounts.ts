@@ -1,0 +1,3 @@
+import type { AccountsServices } from '../../functions/src/accounts';
+
+export const localAccounts: AccountsServices = {};

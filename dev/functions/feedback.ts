@@ -1,0 +1,3 @@
+import type { FeedbackServices } from '../../functions/src/feedback';
+
+export const localFeedback: FeedbackServices = {};

@@ -1,0 +1,3 @@
+import type { NewsServices } from '../../functions/src/news';
+
+export const localNews: NewsServices = {};

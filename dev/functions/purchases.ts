@@ -1,0 +1,3 @@
+import type { PurchasesServices } from '../../functions/src/purchases';
+
+export const localPurchases: PurchasesServices = {};

@@ -1,0 +1,3 @@
+import type { PushServices } from '../../functions/src/push';
+
+export const localPush: PushServices = {};

@@ -1,0 +1,3 @@
+import type { ScoresServices } from '../../functions/src/scores';
+
+export const localScores: ScoresServices = {};

@@ -1,0 +1,3 @@
+import type { VideosServices } from '../../functions/src/videos';
+
+export const localVideos: VideosServices = {};

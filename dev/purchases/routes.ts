@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { StandInContext } from '../web/context';
+
+export function purchasesRoutes(_context: StandInContext): Router {
+  return Router();
+}

@@ -1,0 +1,3 @@
+import type { AccountsServices } from '.';
+
+export const productionAccounts: AccountsServices = {};

@@ -1,0 +1,3 @@
+import type { FeedbackServices } from '.';
+
+export const productionFeedback: FeedbackServices = {};

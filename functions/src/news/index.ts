@@ -1,0 +1,7 @@
+import type { UsesSecrets } from '../shared/settings';
+
+export type NewsServices = UsesSecrets;
+
+export function newsFunctions(_services: NewsServices): object {
+  return {};
+}

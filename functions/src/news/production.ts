@@ -1,0 +1,3 @@
+import type { NewsServices } from '.';
+
+export const productionNews: NewsServices = {};

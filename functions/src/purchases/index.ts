@@ -1,0 +1,7 @@
+import type { UsesSecrets } from '../shared/settings';
+
+export type PurchasesServices = UsesSecrets;
+
+export function purchasesFunctions(_services: PurchasesServices): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { PurchasesServices } from '.';
+
+export const productionPurchases: PurchasesServices = {};

@@ -1,0 +1,7 @@
+import type { UsesSecrets } from '../shared/settings';
+
+export type PushServices = UsesSecrets;
+
+export function pushFunctions(_services: PushServices): object {
+  return {};
+}

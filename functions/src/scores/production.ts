@@ -1,0 +1,3 @@
+import type { ScoresServices } from '.';
+
+export const productionScores: ScoresServices = {};

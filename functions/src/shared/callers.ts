@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import type { Firestore } from 'firebase-admin/firestore';
+import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+import * as v from 'valibot';
+
+export function parseRequest<T>(schema: v.GenericSchema<unknown, T>, request: CallableRequest): T {
+  const result = v.safeParse(schema, request.data);
+  if (result.success) return result.output;
+  const field = v.getDotPath(result.issues[0]) ?? 'request';
+  throw new HttpsError('invalid-argument', `The ${field} is not valid.`, { field });
+}
+
+export function requireUid(request: CallableRequest): string {
+  if (!request.auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+  return request.auth.uid;
+}
+
+/** Reads the role from the user document, since a claim lags by up to an hour. */
+export async function requireModerator(db: Firestore, request: CallableRequest): Promise<string> {
+  const uid = requireUid(request);
+  const user = await db.doc(`users/${uid}`).get();
+  if (user.get('role') !== 'moderator') {
+    throw new HttpsError('permission-denied', 'Only moderators can do this.');
+  }
+  return uid;
+}
+
+/** Callers can forge every forwarded address but the last, which Google appends. */
+export function callerAddress({ rawRequest }: CallableRequest): string {
+  const forwarded = String(rawRequest.headers['x-forwarded-for'] ?? '');
+  return forwarded.split(',').at(-1)?.trim() || 'direct';
+}
+
+/** The random secret that the app makes on install, by which a signed-out fan is known. */
+export const InstallSecretSchema = v.pipe(v.string(), v.minLength(32), v.maxLength(128));
+
+/** A document id that stands for a value without revealing it. */
+export function digestId(value: string): string {
+  return createHash('sha256').update(value).digest('hex').slice(0, 40);
+}

@@ -1,0 +1,7 @@
+import type { UsesSecrets } from '../shared/settings';
+
+export type VideosServices = UsesSecrets;
+
+export function videosFunctions(_services: VideosServices): object {
+  return {};
+}

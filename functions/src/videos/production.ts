@@ -1,0 +1,3 @@
+import type { VideosServices } from '.';
+
+export const productionVideos: VideosServices = {};
