@@ -1,6 +1,11 @@
+import type { Mailer } from '../shared/mailer';
 import type { UsesSecrets } from '../shared/settings';
 
-export type AccountsServices = UsesSecrets;
+export interface AccountsServices extends UsesSecrets {
+  mailer: Mailer;
+  /** The key under which codes and addresses are hashed. */
+  hashKey: () => string;
+}
 
 export function accountsFunctions(_services: AccountsServices): object {
   return {};

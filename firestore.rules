@@ -1,0 +1,144 @@
+rules_version = '2';
+
+// Whatever is not allowed here is refused, so a collection that only the server uses needs no
+// entry. Cloud Functions and the admin commands use the Admin SDK, which rules do not bind.
+// docs/data.md has the same permissions as a table.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Callers
+
+    function isCaller(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // Role and suspension come from the user document, since a claim lags by up to an hour.
+    // A deleted account has none, which refuses a token that outlives it.
+    function account() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isModerator() {
+      return request.auth != null && account().role == 'moderator';
+    }
+
+    function mayWriteAs(uid) {
+      return isCaller(uid) && hasPassed(account().get('suspendedUntil', null));
+    }
+
+    function hasPassed(time) {
+      return time == null || time <= request.time;
+    }
+
+    // Tags and reports are named `{subject}_{uid}`, which allows a fan one for each subject.
+    function isNamedForCaller(id) {
+      return request.auth != null && id.split('_')[id.split('_').size() - 1] == request.auth.uid;
+    }
+
+    // Fields
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function hasExactly(fields) {
+      return incoming().keys().hasAll(fields) && incoming().keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    function isId(value) {
+      return isText(value, 1, 128) && !value.matches('(?s).*/.*');
+    }
+
+    // What every fan reads, and only the server writes
+
+    match /sources/{id} { allow read; }
+    match /articles/{id} { allow read; }
+    match /clusters/{id} { allow read; }
+    match /topics/{id} { allow read; }
+    match /games/{id} { allow read; }
+    match /weeks/{id} { allow read; }
+    match /videos/{id} { allow read; }
+    match /catalogue/{id} { allow read; }
+    match /status/{id} { allow read; }
+
+    // What only moderators read
+
+    match /feedback/{id} { allow read: if isModerator(); }
+    match /sourceHealth/{id} { allow read: if isModerator(); }
+    match /moderationLog/{id} { allow read: if isModerator(); }
+
+    // A fan's account
+
+    match /users/{uid} {
+      allow get: if isCaller(uid);
+      allow update: if mayWriteAs(uid)
+        && changesOnly(['displayName'])
+        && isText(incoming().displayName, 3, 20)
+        && incoming().displayName.matches('[^\\pC\\pZ]+( [^\\pC\\pZ]+)*');
+
+      match /{list}/{id} {
+        function isLibraryList() {
+          return list in ['follows', 'savedStories', 'sourceBlocks', 'userBlocks', 'mutes'];
+        }
+
+        allow read: if isLibraryList() && isCaller(uid);
+        allow write: if isLibraryList() && mayWriteAs(uid);
+      }
+    }
+
+    // What fans say
+
+    match /tags/{id} {
+      allow get: if isNamedForCaller(id);
+      allow list: if isCaller(resource.data.userId);
+      allow create, update: if mayWriteAs(incoming().userId)
+        && hasExactly(['userId', 'clusterId', 'type', 'createdAt'])
+        && isId(incoming().clusterId)
+        && id == incoming().clusterId + '_' + request.auth.uid
+        && incoming().type in ['like', 'must_read', 'rumor', 'biased', 'outdated']
+        && incoming().createdAt == request.time;
+      allow delete: if isNamedForCaller(id) && mayWriteAs(request.auth.uid);
+    }
+
+    match /comments/{id} {
+      // The queue looks for its comment before it sends it, so that a replay posts it only once.
+      allow get: if request.auth != null && resource == null;
+      allow read: if resource.data.status == 'visible'
+        || isCaller(resource.data.authorId)
+        || isModerator();
+      allow create: if mayWriteAs(incoming().authorId)
+        && hasExactly(['clusterId', 'authorId', 'authorName', 'body', 'createdAt', 'status', 'reportCount'])
+        && isId(id)
+        && isId(incoming().clusterId)
+        && incoming().authorName is string
+        && incoming().authorName == account().displayName
+        && isText(incoming().body, 1, 1000)
+        && incoming().body.trim() != ''
+        && incoming().createdAt == request.time
+        && incoming().status == 'visible'
+        && incoming().reportCount == 0;
+      allow delete: if mayWriteAs(resource.data.authorId);
+    }
+
+    match /reports/{id} {
+      allow get: if isNamedForCaller(id);
+      allow read: if isCaller(resource.data.reporterId) || isModerator();
+      allow create: if mayWriteAs(incoming().reporterId)
+        && hasExactly(['commentId', 'reporterId', 'reason', 'createdAt', 'status'])
+        && isId(incoming().commentId)
+        && id == incoming().commentId + '_' + request.auth.uid
+        && incoming().reason in ['spam', 'abuse', 'offtopic', 'other']
+        && incoming().createdAt == request.time
+        && incoming().status == 'open'
+        && get(/databases/$(database)/documents/comments/$(incoming().commentId)).data.authorId != request.auth.uid;
+    }
+  }
+}
