@@ -1,8 +1,9 @@
 import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
-import { DAY } from '@domain/time';
+import { DAY, HOUR } from '@domain/time';
 import { expiryAfter } from './db';
 
 const ALERT_LIFETIME_MS = 30 * DAY;
+const MAX_DELAY_MS = 6 * HOUR;
 
 /** Why a cluster deserves a push. Both reasons in one alert make one push. */
 export interface AlertCause {
@@ -32,4 +33,9 @@ export function alertDocument(
       expiresAt: expiryAfter(now, ALERT_LIFETIME_MS),
     },
   };
+}
+
+/** After a long outage, what was an alert would only be old news. */
+export function isTooLate({ createdAt }: Alert, now: Date): boolean {
+  return now.getTime() - Date.parse(createdAt) > MAX_DELAY_MS;
 }
