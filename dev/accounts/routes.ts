@@ -1,6 +1,14 @@
 import { Router } from 'express';
 import type { StandInContext } from '../web/context';
+import { readInbox } from './inbox';
+import { inboxPage } from './inboxPage';
 
 export function accountsRoutes(_context: StandInContext): Router {
-  return Router();
+  return Router()
+    .get('/inbox', (_request, response) => {
+      response.send(inboxPage(readInbox()));
+    })
+    .get('/inbox.json', ({ query }, response) => {
+      response.json(readInbox(query.to?.toString()));
+    });
 }
