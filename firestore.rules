@@ -57,6 +57,18 @@ service cloud.firestore {
       return isText(value, 1, 128) && !value.matches('(?s).*/.*');
     }
 
+    function isLabel(value) {
+      return isText(value, 0, 200);
+    }
+
+    function isIsoTime(value) {
+      return isText(value, 20, 30) && value.matches('\\d{4}-\\d\\d-\\d\\dT.+');
+    }
+
+    function isWebUrl(value) {
+      return isText(value, 1, 4096) && value.matches('(?i)https?://.+');
+    }
+
     // What every fan reads, and only the server writes
 
     match /sources/{id} { allow read; }
@@ -84,13 +96,86 @@ service cloud.firestore {
         && isText(incoming().displayName, 3, 20)
         && incoming().displayName.matches('[^\\pC\\pZ]+( [^\\pC\\pZ]+)*');
 
-      match /{list}/{id} {
-        function isLibraryList() {
-          return list in ['follows', 'savedStories', 'sourceBlocks', 'userBlocks', 'mutes'];
-        }
+      // A removal is stored as a tombstone, never as a deletion, so that the fan's other devices
+      // learn of it from the same query that brings them every other change.
+      function isSynced(removed, fields) {
+        return hasExactly(fields.concat(['removed', 'revision', 'changeIds', 'updatedAt']))
+          && incoming().removed == removed
+          && incoming().revision is int
+          && incoming().revision >= 1
+          && incoming().changeIds is list
+          && incoming().changeIds.size() <= 8
+          && isText(incoming().changeIds.join(''), 1, 8 * 64)
+          && incoming().updatedAt == request.time;
+      }
 
-        allow read: if isLibraryList() && isCaller(uid);
-        allow write: if isLibraryList() && mayWriteAs(uid);
+      function writesTombstone() {
+        return mayWriteAs(uid) && isSynced(true, []);
+      }
+
+      function writesEntry(fields) {
+        return mayWriteAs(uid) && isSynced(false, fields);
+      }
+
+      match /follows/{topicId} {
+        allow read: if isCaller(uid);
+        allow create, update: if writesTombstone();
+        allow create, update: if writesEntry(['userId', 'topicId', 'notify', 'createdAt'])
+          && incoming().userId == uid
+          && incoming().topicId == topicId
+          && incoming().notify is bool
+          && isIsoTime(incoming().createdAt);
+      }
+
+      match /savedStories/{clusterId} {
+        allow read: if isCaller(uid);
+        allow create, update: if writesTombstone();
+        allow create, update: if writesEntry([
+            'userId', 'clusterId', 'savedAt', 'cachedTitle', 'cachedUrl', 'articleId',
+            'sourceId', 'sourceName', 'summary', 'imageUrl', 'publishedAt'
+          ])
+          && incoming().userId == uid
+          && incoming().clusterId == clusterId
+          && isIsoTime(incoming().savedAt)
+          && isText(incoming().cachedTitle, 1, 1000)
+          && isWebUrl(incoming().cachedUrl)
+          && isLabel(incoming().articleId)
+          && isLabel(incoming().sourceId)
+          && isLabel(incoming().sourceName)
+          && isText(incoming().summary, 0, 2000)
+          && (incoming().imageUrl == null || isWebUrl(incoming().imageUrl))
+          && isIsoTime(incoming().publishedAt);
+      }
+
+      match /sourceBlocks/{sourceId} {
+        allow read: if isCaller(uid);
+        allow create, update: if writesTombstone();
+        allow create, update: if writesEntry(['userId', 'sourceId', 'sourceName', 'createdAt'])
+          && incoming().userId == uid
+          && incoming().sourceId == sourceId
+          && isLabel(incoming().sourceName)
+          && isIsoTime(incoming().createdAt);
+      }
+
+      match /userBlocks/{blockedId} {
+        allow read: if isCaller(uid);
+        allow create, update: if writesTombstone();
+        allow create, update: if writesEntry(['blockerId', 'blockedId', 'blockedName', 'createdAt'])
+          && incoming().blockerId == uid
+          && incoming().blockedId == blockedId
+          && blockedId != uid
+          && isLabel(incoming().blockedName)
+          && isIsoTime(incoming().createdAt);
+      }
+
+      match /mutes/{id} {
+        allow read: if isCaller(uid);
+        allow create, update: if writesTombstone();
+        allow create, update: if writesEntry(['userId', 'kind', 'value', 'createdAt'])
+          && incoming().userId == uid
+          && incoming().kind in ['word', 'topic', 'set']
+          && isText(incoming().value, 1, 200)
+          && isIsoTime(incoming().createdAt);
       }
     }
 
