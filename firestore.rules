@@ -54,7 +54,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return isText(value, 1, 128) && !value.matches('(?s).*/.*');
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
     }
 
     function isLabel(value) {
@@ -85,6 +85,7 @@ service cloud.firestore {
 
     match /feedback/{id} { allow read: if isModerator(); }
     match /sourceHealth/{id} { allow read: if isModerator(); }
+    match /moderationQueue/{id} { allow read: if isModerator(); }
     match /moderationLog/{id} { allow read: if isModerator(); }
 
     // A fan's account
@@ -193,6 +194,11 @@ service cloud.firestore {
       allow delete: if isNamedForCaller(id) && mayWriteAs(request.auth.uid);
     }
 
+    // The server's record that a tag is in its cluster's count.
+    match /countedTags/{id} {
+      allow get: if isNamedForCaller(id);
+    }
+
     match /comments/{id} {
       // The queue looks for its comment before it sends it, so that a replay posts it only once.
       allow get: if request.auth != null && resource == null;
@@ -210,7 +216,11 @@ service cloud.firestore {
         && incoming().createdAt == request.time
         && incoming().status == 'visible'
         && incoming().reportCount == 0;
-      allow delete: if mayWriteAs(resource.data.authorId);
+      // Deleting leaves an empty comment behind, or a late replay would post it again.
+      allow update: if mayWriteAs(resource.data.authorId)
+        && changesOnly(['status', 'body'])
+        && incoming().status == 'deleted'
+        && incoming().body == '';
     }
 
     match /reports/{id} {
