@@ -55,6 +55,6 @@ export function statusAfterAction(status: CommentStatus, action: ModerationActio
   return action === 'dismiss' ? 'visible' : 'hidden';
 }
 
-export function suspensionEnd(now: Date): Date {
+export function endOfNewSuspension(now: Date): Date {
   return new Date(now.getTime() + SUSPENSION_DAYS * DAY);
 }

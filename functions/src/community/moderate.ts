@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { statusAfterAction, suspensionEnd, type Decision } from '@domain/community/moderation';
+import { statusAfterAction, endOfNewSuspension, type Decision } from '@domain/community/moderation';
 import { logDocument } from './moderationLog';
 import { closeCase, readCase } from './queue';
 
@@ -18,7 +18,7 @@ export function moderate(
 
     if (action === 'suspend') {
       const author = await transaction.get(db.doc(`users/${userId}`));
-      const suspendedUntil = Timestamp.fromDate(suspensionEnd(now));
+      const suspendedUntil = Timestamp.fromDate(endOfNewSuspension(now));
       if (author.exists) transaction.update(author.ref, { suspendedUntil });
     }
     if (found.comment) {

@@ -21,9 +21,12 @@ const disguisedSlurs = new RegExpMatcher({
   whitelistedTerms: INNOCENT_PHRASES,
 });
 
+// These mean what they say and stand for no letter: a contract can be worth "600k".
+const FIGURES_AND_PUNCTUATION = /(?:\b\d+k?\b|!+(?!\w)|[\s_-])+/gi;
+
 export function looksLikeSlur(text: string): boolean {
-  const spaced = text.replace(/\p{Cf}/gu, '').replace(/[\s_-]+/g, ' ');
-  return containsSlur(spaced) || disguisedSlurs.hasMatch(spaced);
+  const seen = text.replace(/\p{Cf}/gu, '');
+  return containsSlur(seen) || disguisedSlurs.hasMatch(seen.replace(FIGURES_AND_PUNCTUATION, ' '));
 }
 
 /** Goes by when comments were posted, so the order in which their triggers run doesn't matter. */

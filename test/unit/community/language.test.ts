@@ -13,11 +13,32 @@ const INNOCENT = [
   'They sniggered at the pick',
   'Flame retardant gloves? What a fucking awful call, ref is an ass',
   'A wet back field, 3rd & 6 at the 49',
+  'Only 600k guaranteed, or 600K with the bonus!',
   '',
 ];
 
-const PLAIN = ['you FAGGOT', 'what a retard!', '“kikes”', 'xXniggerXx', 'fággot', 'f.a.g', 'ｆａｇ', 'Van Dyke is a dyke', 'big_fag_99'];
-const DISGUISED = ['f4gg0t', 'n1gg3r', 'faaaaggot', 'r3tard', 'you r3tard!', 'tr4nny', 'f\u0430g', 'fa\u200bggot', '$pic'];
+const PLAIN = [
+  'you FAGGOT',
+  'what a retard!',
+  '“kikes”',
+  'xXniggerXx',
+  'fággot',
+  'f.a.g',
+  'ｆａｇ',
+  'Van Dyke is a dyke',
+  'big_fag_99',
+];
+const DISGUISED = [
+  'f4gg0t',
+  'n1gg3r',
+  'faaaaggot',
+  'r3tard',
+  'you r3tard!',
+  'tr4nny',
+  'f\u0430g',
+  'fa\u200bggot',
+  '$pic',
+];
 
 describe('the composer', () => {
   test.each([...SLUR_STEMS, ...SLUR_WORDS, ...PLAIN])('refuses slur %#', (text) => {
