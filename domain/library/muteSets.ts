@@ -1,0 +1,58 @@
+export const MUTE_SET_IDS = ['betting'] as const;
+export type MuteSetId = (typeof MUTE_SET_IDS)[number];
+
+interface MuteSet {
+  /** Folded, as `wordsOf` gives them. Each also matches its plural. */
+  phrases: readonly string[];
+  /** Sayings that hold one of the phrases and mean something else. */
+  except: readonly string[];
+}
+
+export const MUTE_SETS: Record<MuteSetId, MuteSet> = {
+  betting: {
+    phrases: [
+      'against the spread',
+      'anytime td',
+      'anytime touchdown',
+      'best bets',
+      'bet365',
+      'betmgm',
+      'bets for',
+      'betting',
+      'bettor',
+      'bonus bet',
+      'bonus code',
+      'cover the spread',
+      'draftkings',
+      'fanduel',
+      'how to bet',
+      'kalshi',
+      'money line',
+      'moneyline',
+      'odds',
+      'oddsmaker',
+      'over under',
+      'parlay',
+      'player prop',
+      'point favorite',
+      'point spread',
+      'point underdog',
+      'polymarket',
+      'prizepicks',
+      'promo code',
+      'prop bet',
+      'prop pick',
+      'sportsbook',
+      'wager',
+    ],
+    except: [
+      'all odds',
+      'at odds',
+      'betting on himself',
+      'long odds',
+      'odds and ends',
+      'playoff odds',
+      'the odds',
+    ],
+  },
+};

@@ -1,0 +1,107 @@
+import type { StorageBackend } from './StorageBackend';
+
+/**
+ * - `cache` can be fetched again: it gives way when storage is full, and its failures are silent.
+ * - `device` belongs to the device, and outlasts a sign-out.
+ * - `personal` belongs to whoever is signed in, and is wiped when they sign out.
+ */
+export type StorageKind = 'cache' | 'device' | 'personal';
+
+export type StorageFailure = 'read' | 'write';
+
+type Rewrite = (lines: string[], name: string) => string[];
+
+const keyOf = (kind: StorageKind, name: string): string => `hashmark/${kind}/${name}`;
+
+/** Named lists of lines on the device. Writes take turns, and no call rejects. */
+export class LineStorage {
+  /** Told when a fan's own data could not be read or written. */
+  onFailure?: (failure: StorageFailure) => void;
+
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly backend: StorageBackend) {}
+
+  read(kind: StorageKind, name: string): Promise<string[]> {
+    return this.afterWrites(kind, () => this.lines(kind, name));
+  }
+
+  /** The names in use that start with `prefix`. */
+  names(kind: StorageKind, prefix: string): Promise<string[]> {
+    return this.afterWrites(kind, async () =>
+      (await this.keysUnder(kind, prefix)).map((key) => key.slice(keyOf(kind, '').length)),
+    );
+  }
+
+  /** Starts from what is stored now, so lines that the caller never read or can't read survive. */
+  edit(kind: StorageKind, names: readonly string[], rewrite: Rewrite): Promise<boolean> {
+    return this.inTurn(kind, async () => {
+      const edited = names.map(async (name) => ({
+        name,
+        lines: rewrite(await this.lines(kind, name), name),
+      }));
+      await this.store(kind, await Promise.all(edited));
+    });
+  }
+
+  replace(kind: StorageKind, name: string, lines: string[]): Promise<boolean> {
+    return this.inTurn(kind, () => this.store(kind, [{ name, lines }]));
+  }
+
+  wipe(kind: StorageKind): Promise<boolean> {
+    return this.inTurn(kind, () => this.removeAll(kind));
+  }
+
+  private async lines(kind: StorageKind, name: string): Promise<string[]> {
+    const text = await this.backend.get(keyOf(kind, name));
+    return text ? text.split('\n') : [];
+  }
+
+  private async keysUnder(kind: StorageKind, prefix: string): Promise<string[]> {
+    return (await this.backend.keys()).filter((key) => key.startsWith(keyOf(kind, prefix)));
+  }
+
+  private async store(
+    kind: StorageKind,
+    lists: { name: string; lines: string[] }[],
+  ): Promise<void> {
+    if (lists.length === 0) return;
+    const write = (): Promise<void> =>
+      this.backend.setMany(lists.map(({ name, lines }) => [keyOf(kind, name), lines.join('\n')]));
+    try {
+      await write();
+    } catch (error) {
+      if (kind === 'cache') throw error;
+      await this.removeAll('cache');
+      await write();
+    }
+  }
+
+  private async removeAll(kind: StorageKind): Promise<void> {
+    const keys = await this.keysUnder(kind, '');
+    if (keys.length > 0) await this.backend.removeMany(keys);
+  }
+
+  private afterWrites(kind: StorageKind, read: () => Promise<string[]>): Promise<string[]> {
+    return this.lastWrite.then(read).catch(() => {
+      this.report(kind, 'read');
+      return [];
+    });
+  }
+
+  private inTurn(kind: StorageKind, write: () => Promise<void>): Promise<boolean> {
+    const written = this.lastWrite.then(write).then(
+      () => true,
+      () => {
+        this.report(kind, 'write');
+        return false;
+      },
+    );
+    this.lastWrite = written;
+    return written;
+  }
+
+  private report(kind: StorageKind, failure: StorageFailure): void {
+    if (kind !== 'cache') this.onFailure?.(failure);
+  }
+}

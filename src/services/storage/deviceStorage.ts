@@ -1,0 +1,4 @@
+import { backend } from './backend';
+import { LineStorage } from './LineStorage';
+
+export const deviceStorage = new LineStorage(backend);

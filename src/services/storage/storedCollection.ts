@@ -1,0 +1,64 @@
+import { deviceStorage } from './deviceStorage';
+import type { LineStorage } from './LineStorage';
+import { encodeRecord, headOf, recordDecoder, type StoredSpec } from './records';
+
+interface CollectionSpec<T> extends StoredSpec<T> {
+  /**
+   * How many keys the entries are spread over; part of the stored format. One key for all would
+   * pass what Android can read back. A key for each would fill the index that iOS reads at every
+   * launch and rewrites at every change.
+   */
+  shards?: number;
+}
+
+export interface StoredCollection<T> {
+  readAll(): Promise<Map<string, T>>;
+  /** Sets each entry, or removes it if its value is undefined. Resolves to whether that was stored. */
+  write(entries: Iterable<readonly [id: string, value: T | undefined]>): Promise<boolean>;
+}
+
+/** FNV-1a. Part of the stored format. */
+function hash(text: string): number {
+  let sum = 0x811c9dc5;
+  for (let i = 0; i < text.length; i++) sum = Math.imul(sum ^ text.charCodeAt(i), 0x01000193);
+  return sum >>> 0;
+}
+
+/** Entries by id on the device. A write costs one shard, however many entries there are. */
+export function storedCollection<T>(
+  { name, schema, kind, shards = 1 }: CollectionSpec<T>,
+  storage: LineStorage = deviceStorage,
+): StoredCollection<T> {
+  const decode = recordDecoder(schema);
+
+  return {
+    async readAll() {
+      const entries = new Map<string, T>();
+      const names = shards === 1 ? [`${name}/0`] : await storage.names(kind, `${name}/`);
+      // One shard at a time, so that a large collection never holds up a frame.
+      for (const shard of names) {
+        for (const record of (await storage.read(kind, shard)).map(decode)) {
+          if (record) entries.set(record.id, record.value);
+        }
+      }
+      return entries;
+    },
+
+    write(entries) {
+      const replaced = new Set<string>();
+      const added = new Map<string, string[]>();
+      for (const [id, value] of entries) {
+        const line = encodeRecord(id, value);
+        const shard = `${name}/${hash(id) % shards}`;
+        const lines = added.get(shard) ?? [];
+        if (value !== undefined) lines.push(line);
+        added.set(shard, lines);
+        replaced.add(headOf(line));
+      }
+      return storage.edit(kind, [...added.keys()], (lines, shard) => [
+        ...lines.filter((line) => !(replaced.has(headOf(line)) && decode(line))),
+        ...(added.get(shard) ?? []),
+      ]);
+    },
+  };
+}
