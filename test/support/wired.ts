@@ -1,0 +1,78 @@
+// The one project in which the emulated functions run and to which the app connects.
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import { functionUrl, runScheduledFunction } from '../../dev/backend/scheduled';
+import { PROJECT_ID } from '../../dev/ports';
+import { adminApp, database } from '../../functions/src/shared/db';
+import { ports, send, standIn, urlOf } from './backend';
+
+export function wiredDb(): Firestore {
+  // Without the emulators, firebase-admin would turn to the real service.
+  ports();
+  return database();
+}
+
+export function wiredAuth(): Auth {
+  ports();
+  return getAuth(adminApp());
+}
+
+/** Waits until no Firestore trigger is waiting or running, to show that nothing more happens. */
+export async function triggersSettled(): Promise<void> {
+  await standIn('POST', '/harness/settled');
+}
+
+/** Empties Firestore, Auth and the stand-in web, once the last test's triggers have run. */
+export async function wipe(): Promise<void> {
+  await triggersSettled();
+  const project = `/emulator/v1/projects/${PROJECT_ID}`;
+  await Promise.all([
+    send('DELETE', urlOf('firestore', `${project}/databases/(default)/documents`)),
+    send('DELETE', urlOf('auth', `${project}/accounts`)),
+    standIn('POST', '/harness/reset'),
+  ]);
+}
+
+/** Runs a scheduled function, such as `pollNews`, to its end. */
+export function runScheduled(name: string): Promise<void> {
+  return runScheduledFunction(ports(), name);
+}
+
+export interface Caller {
+  /** Left out for a signed-out caller. */
+  uid?: string;
+  claims?: Record<string, unknown>;
+  /** The network address that the call seems to come from. */
+  address?: string;
+}
+
+/** The emulators take a token without a signature. */
+function unsignedToken(uid: string, claims: Caller['claims']): string {
+  const encode = (part: object) => Buffer.from(JSON.stringify(part)).toString('base64url');
+  return `${encode({ alg: 'none', typ: 'JWT' })}.${encode({ sub: uid, aud: PROJECT_ID, ...claims })}.`;
+}
+
+/** Calls a callable. A refusal rejects with its `code`, such as `permission-denied`, and `details`. */
+export async function call<Result = unknown>(
+  name: string,
+  data: unknown = {},
+  { uid, claims, address }: Caller = {},
+): Promise<Result> {
+  const response = await fetch(functionUrl(ports(), name), {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      connection: 'close',
+      ...(uid && { authorization: `Bearer ${unsignedToken(uid, claims)}` }),
+      ...(address && { 'x-forwarded-for': address }),
+    },
+    body: JSON.stringify({ data }),
+  });
+  if (!response.headers.get('content-type')?.includes('json')) {
+    throw new Error(`${name} answered ${response.status}. ${await response.text()}`);
+  }
+  const { result, error } = await response.json();
+  if (!error) return result;
+  const code = error.status.toLowerCase().replaceAll('_', '-');
+  throw Object.assign(new Error(error.message), { code, details: error.details });
+}
