@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+/** Nothing to show, or a failure: what happened and the one thing to do next. */
+export function EmptyState({ icon, title, hint, tone, action, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.empty}>
+      <IconTile disc icon={icon} tone={tone} />
+      <View style={styles.words}>
+        <AppText variant="heading" centered>
+          {title}
+        </AppText>
+        {hint ? (
+          <AppText ink="muted" centered>
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      {action && <Button label={action.label} onPress={() => action.onPress()} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  words: { gap: spacing.sm, maxWidth: 360 },
+});
