@@ -14,7 +14,7 @@ export async function callFunction<Reply = void>(name: string, data?: object): P
   try {
     return (await call(data)).data;
   } catch (error) {
-    if (isOfflineError(error)) void checkConnection();
+    if (isOfflineError(error)) checkConnection();
     throw error;
   }
 }

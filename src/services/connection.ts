@@ -32,9 +32,16 @@ export function isOfflineError(error: unknown): boolean {
   return NO_ANSWER_CODES.has(errorCode(error));
 }
 
-let report: ((online: boolean) => void) | undefined;
+let online = true;
+let listener: ((online: boolean) => void) | undefined;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 let probeDelay = FIRST_PROBE_MS;
+
+function report(next: boolean): void {
+  if (next === online) return;
+  online = next;
+  listener?.(next);
+}
 
 function cancelProbe(): void {
   clearTimeout(nextProbe);
@@ -44,11 +51,11 @@ function cancelProbe(): void {
 function markOnline(): void {
   cancelProbe();
   probeDelay = FIRST_PROBE_MS;
-  report?.(true);
+  report(true);
 }
 
 function markOffline(): void {
-  if (!report) return;
+  if (!listener) return;
   report(false);
   nextProbe ??= setTimeout(() => void reconnect(), probeDelay);
 }
@@ -60,18 +67,25 @@ async function reconnect(): Promise<void> {
   const { db } = appServices().firebase;
   await disableNetwork(db);
   await enableNetwork(db);
-  await checkConnection();
+  await probe();
 }
 
-/** Finds out whether the backend answers, for at most one read. */
-export async function checkConnection(): Promise<void> {
+let check: Promise<void> | undefined;
+
+/** After a sign of trouble, finds out whether the backend answers, unless that is in hand. */
+export function checkConnection(): void {
+  if (!online) return;
+  check ??= probe().finally(() => (check = undefined));
+}
+
+async function probe(): Promise<void> {
   const status = doc(appServices().firebase.db, NEWS_STATUS_PATH);
   await reachBackend(getDocFromServer(status)).catch(() => undefined);
 }
 
 /** Bounds a Firestore request in time, and learns from its outcome whether we are online. */
 export async function reachBackend<T>(request: Promise<T>): Promise<T> {
-  const timers = [setTimeout(() => report?.(false), HANG_MS)];
+  const timers = [setTimeout(() => report(false), HANG_MS)];
   const giveUp = new Promise<never>((_, reject) => {
     timers.push(setTimeout(() => reject(new NoAnswerError('No answer.')), GIVE_UP_MS));
   });
@@ -89,7 +103,7 @@ export async function reachBackend<T>(request: Promise<T>): Promise<T> {
 }
 
 export function watchConnection(onChange: (online: boolean) => void): void {
-  report = onChange;
+  listener = onChange;
   // Our own backend is the only reachability test that matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   let hadNetwork = true;

@@ -8,9 +8,7 @@ interface ConnectionState {
 export const useConnectionStore = create<ConnectionState>(() => ({ online: true }));
 
 export function startConnection(): void {
-  watchConnection((online) => {
-    if (online !== useConnectionStore.getState().online) useConnectionStore.setState({ online });
-  });
+  watchConnection((online) => useConnectionStore.setState({ online }));
 }
 
 /** Calls `task` each time the connection returns. Returns a function that stops doing so. */

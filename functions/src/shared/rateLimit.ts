@@ -1,4 +1,4 @@
-import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { SECOND } from '@domain/time';
 import { digestId } from './callers';
@@ -15,6 +15,10 @@ interface Usage {
   expiresAt: Timestamp;
 }
 
+function usageOf(db: Firestore, limit: RateLimit, subject: string): DocumentReference {
+  return db.doc(`rateLimits/${limit.name}_${digestId(subject)}`);
+}
+
 /** Counts one use by `subject`, or refuses once its window's uses are spent. */
 export async function spendAllowance(
   db: Firestore,
@@ -22,7 +26,7 @@ export async function spendAllowance(
   subject: string,
   now: Date,
 ): Promise<void> {
-  const ref = db.doc(`rateLimits/${limit.name}_${digestId(subject)}`);
+  const ref = usageOf(db, limit, subject);
   await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data() as Usage | undefined;
     const usage =
@@ -36,4 +40,9 @@ export async function spendAllowance(
     }
     transaction.set(ref, { ...usage, used: usage.used + 1 });
   });
+}
+
+/** Gives back a use that came to nothing through our own fault. */
+export async function refundAllowance(db: Firestore, limit: RateLimit, subject: string): Promise<void> {
+  await usageOf(db, limit, subject).update({ used: FieldValue.increment(-1) });
 }

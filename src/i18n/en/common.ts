@@ -22,4 +22,6 @@ export const commonStrings = {
   crashTitle: 'This screen hit a snag',
   crashHint: 'Your saved stories and settings are safe.',
   tryAgain: 'Try again',
+  notSetUp: 'This build is not set up',
+  missingSettings: (names: string[]): string => `Set ${names.join(', ')} and build again; see .env.example.`,
 };

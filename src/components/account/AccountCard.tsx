@@ -1,0 +1,3 @@
+import type { ReactNode } from 'react';
+
+export function AccountCard(): ReactNode { return null; }

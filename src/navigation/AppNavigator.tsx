@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { ScreenBoundary } from '@/components/ScreenBoundary';
+import { commonStrings } from '@/i18n/en/common';
+import { screenTitles } from '@/i18n/en/navigation';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { darkColors, useColors, type Colors } from '@/theme';
+import { linking } from './linking';
+import { rootNavigation } from './rootNavigation';
+import type { RootParams, TabParams } from './routes';
+import { TabFrame, type TabFrameProps } from './TabFrame';
+import { TABS } from './tabs';
+import { TabStack } from './TabStack';
+
+const Root = createNativeStackNavigator<RootParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function navigationTheme(colors: Colors): Theme {
+  return {
+    dark: colors === darkColors,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.brand,
+      background: colors.page,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.danger,
+    },
+  };
+}
+
+function AppTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      layout={(frame) => <TabFrame {...(frame as TabFrameProps)} />}
+      tabBar={() => null}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map((tab) => (
+        <Tabs.Screen key={tab.name} name={tab.name}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  const colors = useColors();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => [options?.title, commonStrings.appName].filter(Boolean).join(' · '),
+      }}
+    >
+      <Root.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
+        )}
+      >
+        <Root.Screen name="Tabs" component={AppTabs} />
+        <Root.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ title: screenTitles.SignIn, animation: 'slide_from_bottom' }}
+        />
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+  type NavigationAction,
+  type ParamListBase,
+  type Router,
+  type StackActionHelpers,
+  type StackNavigationState,
+  type StackRouterOptions,
+  type TypedNavigator,
+} from '@react-navigation/native';
+import {
+  NativeStackView,
+  type NativeStackNavigationEventMap,
+  type NativeStackNavigationOptions,
+  type NativeStackNavigatorProps,
+  type NativeStackTypeBag,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, themedStyles, useLayout } from '@/theme';
+import { BesideListContext, OpenClusterContext } from './paneContexts';
+
+type StackState = StackNavigationState<ParamListBase>;
+
+const CLOSES_WHAT_IS_ABOVE = new Set(['NAVIGATE', 'PUSH', 'GO_BACK']);
+
+/** A tablet's list stays pressable under an open article, so what it opens replaces the article. */
+function fromTheActingScreen<Action extends NavigationAction>(
+  router: Router<StackState, Action>,
+): Partial<Router<StackState, Action>> {
+  return {
+    getStateForAction(state, action, options) {
+      const index = state.routes.findIndex(({ key }) => key === action.source);
+      const closing = CLOSES_WHAT_IS_ABOVE.has(action.type) && index >= 0 && index < state.index;
+      const from = closing ? { ...state, index, routes: state.routes.slice(0, index + 1) } : state;
+      return router.getStateForAction(from, action, options);
+    },
+  };
+}
+
+type PaneNavigatorProps = NativeStackNavigatorProps & {
+  isList: (routeName: string) => boolean;
+  /** Fills the second pane while nothing is open. Without it there is one pane. */
+  placeholder?: ReactNode;
+};
+
+/**
+ * A native stack that a tablet draws as two panes. Its state is the same in either layout, so
+ * rotating or resizing keeps the list and the open article.
+ */
+function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps): ReactNode {
+  const styles = useStyles();
+  const layout = useLayout();
+  const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
+    StackState,
+    StackRouterOptions,
+    StackActionHelpers<ParamListBase>,
+    NativeStackNavigationOptions,
+    NativeStackNavigationEventMap
+  >(StackRouter, { ...options, UNSTABLE_router: fromTheActingScreen });
+
+  const split = layout !== 'phone' && placeholder !== undefined;
+  const lastList = state.routes.findLastIndex(({ name }) => isList(name));
+  const listRoutes = split ? state.routes.filter(({ name }) => isList(name)) : state.routes;
+  const besideRoutes = split ? state.routes.slice(lastList + 1) : [];
+  const opened = besideRoutes[0]?.params as { clusterId?: string } | undefined;
+
+  const stackOf = (routes: StackState['routes']): ReactNode => (
+    <NativeStackView
+      state={{ ...state, routes, index: routes.length - 1 }}
+      navigation={navigation}
+      descriptors={descriptors}
+      describe={describe}
+    />
+  );
+
+  return render(
+    <View style={styles.panes}>
+      <View style={split ? [styles.list, styles[layout]] : styles.fill}>
+        <OpenClusterContext value={opened?.clusterId}>{stackOf(listRoutes)}</OpenClusterContext>
+      </View>
+      {split && (
+        <View style={styles.fill}>
+          <BesideListContext value>
+            {besideRoutes.length > 0 ? stackOf(besideRoutes) : placeholder}
+          </BesideListContext>
+        </View>
+      )}
+    </View>,
+  );
+}
+
+type PaneTypes = Omit<NativeStackTypeBag<ParamListBase, undefined>, 'Navigator'> & {
+  Navigator: typeof PaneNavigator;
+};
+
+export const Panes: TypedNavigator<PaneTypes> = createNavigatorFactory(PaneNavigator)();
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  tabletNarrow: { width: sizes.narrowListPane },
+  tabletWide: { width: sizes.listPane },
+}));

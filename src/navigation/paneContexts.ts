@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/** True inside the pane that a tablet shows beside the list. */
+export const BesideListContext = createContext(false);
+
+/** The cluster whose article is open beside the list, so that its card can be tinted. */
+export const OpenClusterContext = createContext<string | undefined>(undefined);

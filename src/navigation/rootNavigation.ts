@@ -1,0 +1,22 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+/** For navigating from outside a screen. */
+export const rootNavigation = createNavigationContainerRef();
+
+function whenReady(go: () => void): void {
+  if (rootNavigation.isReady()) return go();
+  const stop = rootNavigation.addListener('ready', () => {
+    stop();
+    go();
+  });
+}
+
+export function openSignIn(): void {
+  whenReady(() => rootNavigation.navigate('SignIn'));
+}
+
+/** Opens a story above the Feed, wherever the fan is, and also while the app is starting. */
+export function openArticle(clusterId: string): void {
+  const article = { screen: 'Article', initial: false, params: { clusterId } } as const;
+  whenReady(() => rootNavigation.navigate('Tabs', { screen: 'FeedTab', params: article }, { pop: true }));
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type ScreenParams = {
+  Feed: undefined;
+  MyFeed: undefined;
+  Scores: undefined;
+  Videos: undefined;
+  More: undefined;
+  Article: { clusterId: string; articleId?: string };
+  Comments: { clusterId: string };
+  Topics: undefined;
+  TopicStories: { topicId: string };
+  Storyline: { storylineId: string };
+  Search: undefined;
+  VideoPlayer: { videoId: string };
+  Saved: undefined;
+  BlockedSources: undefined;
+  BlockedUsers: undefined;
+  Muted: undefined;
+  Notifications: undefined;
+  RemoveAds: undefined;
+  Feedback: { about?: 'ad' } | undefined;
+  Moderation: undefined;
+  SourceHealth: undefined;
+  Jobs: undefined;
+  FeedbackInbox: undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
+
+export type TabName = 'FeedTab' | 'MyFeedTab' | 'ScoresTab' | 'VideosTab' | 'MoreTab';
+export type TabParams = Record<TabName, NavigatorScreenParams<ScreenParams> | undefined>;
+
+export type RootParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SignIn: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams, TabParams, ScreenParams {}
+  }
+}

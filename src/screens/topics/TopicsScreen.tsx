@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { screenTitles } from '@/i18n/en/navigation';
+
+export function TopicsScreen(): ReactNode {
+  return <Screen title={screenTitles.Topics}>{null}</Screen>;
+}
