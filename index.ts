@@ -12,7 +12,7 @@ registerRootComponent(
     : createApp({
         firebase: createFirebaseClients(settings.firebase),
         siteUrl: settings.siteUrl,
-        videoPlayerOrigin: 'https://www.youtube-nocookie.com',
+        videoPlayerOrigin: 'https://www.youtube.com',
         // Vendors go here, as `push`, `media`, `billing` and `AdSlot`.
       }),
 );

@@ -30,7 +30,13 @@ export function ConfirmDialog(): ReactNode {
             {question.message}
           </AppText>
           <View style={styles.buttons}>
-            <Button compact variant="outlined" label={commonStrings.cancel} onPress={decline} style={styles.button} />
+            <Button
+              compact
+              variant="outlined"
+              label={commonStrings.cancel}
+              onPress={decline}
+              style={styles.button}
+            />
             <Button
               compact
               variant={question.destructive ? 'danger' : 'filled'}

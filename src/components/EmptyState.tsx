@@ -16,7 +16,14 @@ interface EmptyStateProps {
 }
 
 /** Nothing to show, or a failure: what happened and the one thing to do next. */
-export function EmptyState({ icon, title, hint, tone, action, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.empty}>
       <IconTile disc icon={icon} tone={tone} />

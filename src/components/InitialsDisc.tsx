@@ -14,7 +14,11 @@ function initialsOf(name: string): string {
   return words.map(([first = '']) => first.toUpperCase()).join('');
 }
 
-export function InitialsDisc({ name, letters = initialsOf(name), size = 36 }: InitialsDiscProps): ReactNode {
+export function InitialsDisc({
+  name,
+  letters = initialsOf(name),
+  size = 36,
+}: InitialsDiscProps): ReactNode {
   const { discs, onMasthead } = useColors();
   const seed = [...name].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
   const backgroundColor = discs[seed % discs.length];

@@ -22,7 +22,14 @@ interface ScreenProps {
 }
 
 /** The frame of every screen below a tab's first: a bar with Back, and room above the keyboard. */
-export function Screen({ title, subtitle, actions, toolbar, modal, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  toolbar,
+  modal,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   return (

@@ -22,7 +22,11 @@ export function ScreenBoundary({ navigation, children }: ScreenBoundaryProps): R
           action={{ label: commonStrings.tryAgain, onPress: resetErrorBoundary }}
         >
           {navigation?.canGoBack() && (
-            <Button variant="plain" label={commonStrings.back} onPress={() => navigation.goBack()} />
+            <Button
+              variant="plain"
+              label={commonStrings.back}
+              onPress={() => navigation.goBack()}
+            />
           )}
         </EmptyState>
       )}

@@ -38,7 +38,12 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon="close-circle" ink="muted" label={commonStrings.clear} onPress={() => onChange('')} />
+        <IconButton
+          icon="close-circle"
+          ink="muted"
+          label={commonStrings.clear}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );

@@ -12,7 +12,12 @@ interface SegmentsProps<Value extends string> {
 }
 
 /** A floating pill that chooses one of a few views. */
-export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>): ReactNode {
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
@@ -47,6 +52,11 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: colors.raisedEdge,
   },
   target: { flex: 1, minHeight: sizes.target, padding: spacing.xs, borderRadius: radius.pill },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   chosen: { backgroundColor: colors.brand },
 }));

@@ -52,7 +52,12 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
     >
       <GestureHandlerRootView style={styles.window}>
         <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
-          <Pressable role="button" aria-label={commonStrings.close} onPress={() => close()} style={styles.scrim} />
+          <Pressable
+            role="button"
+            aria-label={commonStrings.close}
+            onPress={() => close()}
+            style={styles.scrim}
+          />
         </Animated.View>
         <View style={styles.column}>
           <BottomSheet

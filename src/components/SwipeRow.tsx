@@ -46,7 +46,8 @@ export function SwipeRow({ onRight, onLeft, rounded = 0, children }: SwipeRowPro
       offset.set(Math.min(most, Math.max(least, translationX)));
     })
     .onEnd((_, completed) => {
-      if (completed && Math.abs(offset.get()) >= TRIGGER_DISTANCE) scheduleOnRN(trigger, offset.get());
+      if (completed && Math.abs(offset.get()) >= TRIGGER_DISTANCE)
+        scheduleOnRN(trigger, offset.get());
       offset.set(withTiming(0, { duration: 180 }));
     });
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

@@ -35,7 +35,11 @@ export function ToastLayer(): ReactNode {
     <View role="status" style={[styles.layer, { bottom }]}>
       {toast && (
         <View style={styles.toast}>
-          <Icon name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} size={20} ink={toast.kind === 'error' ? 'offline' : 'toastAction'} />
+          <Icon
+            name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
+            size={20}
+            ink={toast.kind === 'error' ? 'offline' : 'toastAction'}
+          />
           <AppText variant="control" ink="onToast" style={styles.message}>
             {toast.message}
           </AppText>

@@ -17,7 +17,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** A button that shrinks slightly under the finger. */
-export function Touchable({ style, onPress, onLongPress, ...pressable }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  onPress,
+  onLongPress,
+  ...pressable
+}: TouchableProps): ReactNode {
   const longPressed = useRef(false);
   const guarded = useContext(PressGuardContext);
 

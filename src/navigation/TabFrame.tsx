@@ -32,25 +32,40 @@ export function TabFrame({ state, navigation, children }: TabFrameProps): ReactN
     if (!route) return;
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (index !== state.index) navigation.navigate(route.name);
-    else if (route.state?.routes[1]) navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
+    else if (route.state?.routes[1])
+      navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
   };
 
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={[styles.frame, !phone && styles.sideways]}>
+    <SafeAreaView
+      edges={['left', 'right', 'bottom']}
+      style={[styles.frame, !phone && styles.sideways]}
+    >
       <View role="main" style={styles.content}>
         {children}
       </View>
-      <View role="navigation" style={phone ? styles.bar : [styles.sidebar, wide && styles.wideSidebar]}>
+      <View
+        role="navigation"
+        style={phone ? styles.bar : [styles.sidebar, wide && styles.wideSidebar]}
+      >
         {!phone && (
           <>
             <StatusBarGround />
             <View style={[styles.brand, wide && styles.wideBrand]}>
               <BrandMark size={28} />
-              {wide && <AppText variant="heading" maxFontSizeMultiplier={1.2}>{commonStrings.appName}</AppText>}
+              {wide && (
+                <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+                  {commonStrings.appName}
+                </AppText>
+              )}
             </View>
           </>
         )}
-        <View role="tablist" aria-label={navigationStrings.tabs} style={phone ? styles.row : styles.column}>
+        <View
+          role="tablist"
+          aria-label={navigationStrings.tabs}
+          style={phone ? styles.row : styles.column}
+        >
           {TABS.map((tab, index) => {
             const active = index === state.index;
             const ink = active ? 'brand' : 'muted';
@@ -63,7 +78,12 @@ export function TabFrame({ state, navigation, children }: TabFrameProps): ReactN
                 style={[styles.tab, styles[layout], active && !phone && styles.active]}
               >
                 <Icon name={active ? tab.activeIcon : tab.icon} size={24} ink={ink} />
-                <AppText variant={wide ? 'strong' : 'pill'} ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.25}>
+                <AppText
+                  variant={wide ? 'strong' : 'pill'}
+                  ink={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.25}
+                >
                   {screenTitles[tab.screens[0]]}
                 </AppText>
               </Touchable>
@@ -96,7 +116,13 @@ const useStyles = themedStyles((colors) => ({
   wideBrand: { justifyContent: 'flex-start', paddingLeft: spacing.xl },
   row: { flexDirection: 'row' },
   column: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  tab: { minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, borderRadius: radius.field },
+  tab: {
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radius.field,
+  },
   phone: { flex: 1 },
   tabletNarrow: { minHeight: 62 },
   tabletWide: {

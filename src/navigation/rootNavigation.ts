@@ -18,5 +18,7 @@ export function openSignIn(): void {
 /** Opens a story above the Feed, wherever the fan is, and also while the app is starting. */
 export function openArticle(clusterId: string): void {
   const article = { screen: 'Article', initial: false, params: { clusterId } } as const;
-  whenReady(() => rootNavigation.navigate('Tabs', { screen: 'FeedTab', params: article }, { pop: true }));
+  whenReady(() =>
+    rootNavigation.navigate('Tabs', { screen: 'FeedTab', params: article }, { pop: true }),
+  );
 }

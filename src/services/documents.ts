@@ -9,7 +9,8 @@ export function parseDocuments<T>(
   snapshots: readonly DocumentSnapshot[],
 ): T[] {
   return snapshots.flatMap((snapshot) => {
-    const result = snapshot.exists() && v.safeParse(schema, { ...snapshot.data(), id: snapshot.id });
+    const result =
+      snapshot.exists() && v.safeParse(schema, { ...snapshot.data(), id: snapshot.id });
     return result && result.success ? [result.output] : [];
   });
 }

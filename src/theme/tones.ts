@@ -1,7 +1,9 @@
 import type { Colors } from './colors';
 
 /** The name of one colour, for text and icons. */
-export type Ink = { [Name in keyof Colors]: Colors[Name] extends string ? Name : never }[keyof Colors];
+export type Ink = {
+  [Name in keyof Colors]: Colors[Name] extends string ? Name : never;
+}[keyof Colors];
 
 /** A ground with the ink that reads on it. */
 export const tones = {

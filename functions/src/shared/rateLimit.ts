@@ -1,4 +1,9 @@
-import { FieldValue, type DocumentReference, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Timestamp,
+} from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { SECOND } from '@domain/time';
 import { digestId } from './callers';
@@ -43,6 +48,10 @@ export async function spendAllowance(
 }
 
 /** Gives back a use that came to nothing through our own fault. */
-export async function refundAllowance(db: Firestore, limit: RateLimit, subject: string): Promise<void> {
+export async function refundAllowance(
+  db: Firestore,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   await usageOf(db, limit, subject).update({ used: FieldValue.increment(-1) });
 }

@@ -2,6 +2,11 @@ import type { ReactNode } from 'react';
 import type { Cluster } from '@domain/news/cluster';
 import type { CloseSheet } from '../Sheet';
 
-interface FlagBreakingRowProps { cluster: Cluster; closeSheet: CloseSheet; }
+interface FlagBreakingRowProps {
+  cluster: Cluster;
+  closeSheet: CloseSheet;
+}
 
-export function FlagBreakingRow(_props: FlagBreakingRowProps): ReactNode { return null; }
+export function FlagBreakingRow(_props: FlagBreakingRowProps): ReactNode {
+  return null;
+}

@@ -1,3 +1,5 @@
 import type { ReactNode } from 'react';
 
-export function PermissionNote(): ReactNode { return null; }
+export function PermissionNote(): ReactNode {
+  return null;
+}

@@ -1,3 +1,5 @@
 import type { ReactNode } from 'react';
 
-export function PushBanner(): ReactNode { return null; }
+export function PushBanner(): ReactNode {
+  return null;
+}

@@ -1,3 +1,5 @@
 import type { ReactNode } from 'react';
 
-export function ScoreStrip(): ReactNode { return null; }
+export function ScoreStrip(): ReactNode {
+  return null;
+}

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Cluster } from '@domain/news/cluster';
 
-interface TagPillsProps { cluster: Cluster; }
+interface TagPillsProps {
+  cluster: Cluster;
+}
 
-export function TagPills(_props: TagPillsProps): ReactNode { return null; }
+export function TagPills(_props: TagPillsProps): ReactNode {
+  return null;
+}

@@ -23,5 +23,6 @@ export const commonStrings = {
   crashHint: 'Your saved stories and settings are safe.',
   tryAgain: 'Try again',
   notSetUp: 'This build is not set up',
-  missingSettings: (names: string[]): string => `Set ${names.join(', ')} and build again; see .env.example.`,
+  missingSettings: (names: string[]): string =>
+    `Set ${names.join(', ')} and build again; see .env.example.`,
 };

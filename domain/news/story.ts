@@ -1,0 +1,41 @@
+import { isMuted, NO_MUTES, type Mutes } from '../library/mutes';
+import type { Cluster, ClusterArticle } from './cluster';
+import type { Arrival } from './status';
+
+/** What one fan has chosen not to see. */
+export interface StoryFilter {
+  blockedSourceIds: ReadonlySet<string>;
+  mutes: Mutes;
+}
+
+export const NO_FILTER: StoryFilter = { blockedSourceIds: new Set(), mutes: NO_MUTES };
+
+/** A cluster as one fan sees it: nothing in it comes from a source that they have blocked. */
+export interface Story {
+  cluster: Cluster;
+  lead: ClusterArticle;
+  /** Earliest first, starting with the lead. */
+  articles: ClusterArticle[];
+  /** A source with two articles counts once. */
+  sourceCount: number;
+  imageUrl: string | null;
+}
+
+/** Null if every source is blocked or the story is muted. */
+export function storyOf(cluster: Cluster, { blockedSourceIds, mutes }: StoryFilter): Story | null {
+  const articles = cluster.articles.filter(({ sourceId }) => !blockedSourceIds.has(sourceId));
+  const [lead] = articles;
+  if (!lead || isMuted({ title: lead.title, topicIds: cluster.topicIds }, mutes)) return null;
+  return {
+    cluster,
+    lead,
+    articles,
+    sourceCount: new Set(articles.map(({ sourceId }) => sourceId)).size,
+    imageUrl: articles.find(({ imageUrl }) => imageUrl)?.imageUrl ?? null,
+  };
+}
+
+/** Whether a cluster that has only been announced would be shown. */
+export function isWanted(arrival: Arrival, { blockedSourceIds, mutes }: StoryFilter): boolean {
+  return arrival.sourceIds.some((id) => !blockedSourceIds.has(id)) && !isMuted(arrival, mutes);
+}
