@@ -1,5 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StackActions } from '@react-navigation/native';
+import type { BottomTabNavigationEventMap } from '@react-navigation/bottom-tabs';
+import {
+  StackActions,
+  type NavigationHelpers,
+  type TabNavigationState,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -11,9 +15,12 @@ import { Touchable } from '@/components/Touchable';
 import { commonStrings } from '@/i18n/en/common';
 import { navigationStrings, screenTitles } from '@/i18n/en/navigation';
 import { radius, sizes, spacing, themedStyles, useLayout } from '@/theme';
+import type { TabParams } from './routes';
 import { TABS } from './tabs';
 
-export interface TabFrameProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+export interface TabFrameProps {
+  state: TabNavigationState<TabParams>;
+  navigation: NavigationHelpers<TabParams, BottomTabNavigationEventMap>;
   children: ReactNode;
 }
 
