@@ -34,6 +34,7 @@ export async function startBackend(
   emulators: EmulatorName[],
   env: Record<string, string>,
 ): Promise<void> {
+  process.env.TEST_EMULATORS = emulators.join();
   await mkdir(fromRoot('.cache'), { recursive: true });
   const directory = await mkdtemp(fromRoot('.cache/run-'));
   beforeExit(() => rm(directory, { recursive: true, force: true }));

@@ -1,9 +1,14 @@
+import type { EmulatorName } from '../../dev/backend/emulators';
 import { LOOPBACK, type Ports } from '../../dev/ports';
 
 export function ports(): Ports {
   const published = process.env.TEST_PORTS;
   if (!published) throw new Error('Run this through `npm test`, which starts the emulators.');
   return JSON.parse(published) as Ports;
+}
+
+export function isRunning(emulator: EmulatorName): boolean {
+  return process.env.TEST_EMULATORS?.split(',').includes(emulator) ?? false;
 }
 
 /** An address on one of this run's servers. */

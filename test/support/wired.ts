@@ -4,7 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { functionUrl, runScheduledFunction } from '../../dev/backend/scheduled';
 import { PROJECT_ID } from '../../dev/ports';
 import { adminApp, database } from '../../functions/src/shared/db';
-import { ports, send, standIn, urlOf } from './backend';
+import { isRunning, ports, send, standIn, urlOf } from './backend';
 
 export function wiredDb(): Firestore {
   // Without the emulators, firebase-admin would turn to the real service.
@@ -28,7 +28,7 @@ export async function wipe(): Promise<void> {
   const project = `/emulator/v1/projects/${PROJECT_ID}`;
   await Promise.all([
     send('DELETE', urlOf('firestore', `${project}/databases/(default)/documents`)),
-    send('DELETE', urlOf('auth', `${project}/accounts`)),
+    isRunning('auth') && send('DELETE', urlOf('auth', `${project}/accounts`)),
     standIn('POST', '/harness/reset'),
   ]);
 }
