@@ -1,3 +1,11 @@
+import * as v from 'valibot';
+import { isWebUrl } from '@domain/urls';
 import type { ScoresServices } from '.';
+import { readSetting } from '../shared/settings';
+import { httpScoresFeed } from './httpScoresFeed';
 
-export const productionScores: ScoresServices = {};
+const FeedUrlSchema = v.pipe(v.string(), v.url(), v.check(isWebUrl));
+
+export const productionScores: ScoresServices = {
+  feed: httpScoresFeed(() => readSetting('SCORES_FEED_URL', FeedUrlSchema)),
+};
