@@ -19,3 +19,7 @@ export function deliver(message: InboxMessage): void {
 export function readInbox(address?: string): InboxMessage[] {
   return messages.filter(({ to }) => !address || to.includes(address));
 }
+
+export function emptyInbox(): void {
+  messages = [];
+}
