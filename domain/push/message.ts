@@ -1,10 +1,14 @@
-/** One notification, as the functions send it and the app receives it. */
-export interface PushMessage {
-  /** The same on every attempt to deliver it. */
-  id: string;
+/** What a tap on a notification opens. */
+export interface PushTarget {
   clusterId: string;
   /** The version that the headline is from. */
-  articleId: string;
+  articleId?: string;
+}
+
+/** One notification, as the functions send it and the app receives it. */
+export interface PushMessage extends Required<PushTarget> {
+  /** The same on every attempt to deliver it. */
+  id: string;
   breaking: boolean;
   title: string;
   body: string;

@@ -1,22 +1,19 @@
 import * as v from 'valibot';
+import { MutesSchema } from '../library/mutes';
 
-/** With these, the most that one request can hold still fits in a document. */
-const MAX_LIST_LENGTH = 500;
-const MAX_ENTRY_LENGTH = 120;
+/** Several times what following a whole roster takes, and far below a document's limit. */
+const MAX_INTERESTS_LENGTH = 50_000;
 const MAX_TOKEN_LENGTH = 4096;
 
-const ListSchema = v.pipe(
-  v.array(v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ENTRY_LENGTH))),
-  v.maxLength(MAX_LIST_LENGTH),
-);
-
 /** What a fan wants to hear of, and what they never want to. */
-const InterestsSchema = v.object({
-  notifyTopicIds: ListSchema,
-  blockedSourceIds: ListSchema,
-  mutedTopicIds: ListSchema,
-  mutedWords: ListSchema,
-});
+const InterestsSchema = v.pipe(
+  v.object({
+    notifyTopicIds: v.array(v.string()),
+    blockedSourceIds: v.array(v.string()),
+    mutes: MutesSchema,
+  }),
+  v.check((interests) => JSON.stringify(interests).length <= MAX_INTERESTS_LENGTH),
+);
 export type Interests = v.InferOutput<typeof InterestsSchema>;
 
 /** An account's interests are read from the account; a signed-out fan's are only on the device. */

@@ -1,0 +1,38 @@
+import { GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import { storedRecipient, type Recipient } from './recipient';
+
+const OVERTAKEN = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+
+/**
+ * Applies `revise` to each recipient atomically, and resolves to those that it changed.
+ * Each write is conditional on the version that was read. Unlike a transaction, that locks nothing,
+ * and only the recipients that a concurrent story got to first are read again.
+ */
+export async function reviseRecipients(
+  db: Firestore,
+  snapshots: DocumentSnapshot[],
+  revise: (recipient: Recipient) => Recipient | null,
+  now: Date,
+): Promise<Recipient[]> {
+  const writer = db.bulkWriter({ throttling: false });
+  const revised: Recipient[] = [];
+  const overtaken: DocumentSnapshot[] = [];
+
+  const writes = snapshots.map(async (snapshot) => {
+    const next = snapshot.exists && revise(snapshot.data() as Recipient);
+    if (!next) return;
+    try {
+      const unchanged = { lastUpdateTime: snapshot.updateTime };
+      await writer.update(snapshot.ref, { ...storedRecipient(next, now) }, unchanged);
+      revised.push(next);
+    } catch (error) {
+      if (!OVERTAKEN.includes((error as { code: GrpcStatus }).code)) throw error;
+      overtaken.push(snapshot);
+    }
+  });
+  await Promise.all([...writes, writer.close()]);
+
+  if (overtaken.length === 0) return revised;
+  const current = await db.getAll(...overtaken.map(({ ref }) => ref));
+  return [...revised, ...(await reviseRecipients(db, current, revise, now))];
+}
