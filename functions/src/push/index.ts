@@ -14,7 +14,7 @@ export interface PushServices extends UsesSecrets {
 }
 
 /** With no sender there is only the staff flag, which then marks a story and says no more. */
-export function pushFunctions({ sender, secrets }: PushServices): object {
+export function pushFunctions({ sender, secrets = [] }: PushServices): object {
   const flagBreaking = onCall((request) =>
     handleFlagBreaking(database(), sender, request, new Date()),
   );
