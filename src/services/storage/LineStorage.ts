@@ -1,4 +1,4 @@
-import type { StorageBackend } from './StorageBackend';
+import type { Entry, StorageBackend } from './StorageBackend';
 
 /**
  * - `cache` can be fetched again: it gives way when storage is full, and its failures are silent.
@@ -65,9 +65,13 @@ export class LineStorage {
     kind: StorageKind,
     lists: { name: string; lines: string[] }[],
   ): Promise<void> {
-    if (lists.length === 0) return;
-    const write = (): Promise<void> =>
-      this.backend.setMany(lists.map(({ name, lines }) => [keyOf(kind, name), lines.join('\n')]));
+    const texts = lists.map(({ name, lines }): Entry => [keyOf(kind, name), lines.join('\n')]);
+    const filled = texts.filter(([, text]) => text);
+    const emptied = texts.filter(([, text]) => !text).map(([key]) => key);
+    const write = async (): Promise<void> => {
+      if (filled.length > 0) await this.backend.setMany(filled);
+      if (emptied.length > 0) await this.backend.removeMany(emptied);
+    };
     try {
       await write();
     } catch (error) {

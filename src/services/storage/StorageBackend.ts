@@ -1,7 +1,9 @@
+export type Entry = [key: string, text: string];
+
 /** The platform's store of texts by key. */
 export interface StorageBackend {
   get(key: string): Promise<string | null | undefined>;
-  setMany(entries: [key: string, text: string][]): Promise<void>;
+  setMany(entries: Entry[]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   keys(): Promise<readonly string[]>;
 }

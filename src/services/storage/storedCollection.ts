@@ -12,6 +12,7 @@ interface CollectionSpec<T> extends StoredSpec<T> {
 }
 
 export interface StoredCollection<T> {
+  read(id: string): Promise<T | undefined>;
   readAll(): Promise<Map<string, T>>;
   /** Sets each entry, or removes it if its value is undefined. Resolves to whether that was stored. */
   write(entries: Iterable<readonly [id: string, value: T | undefined]>): Promise<boolean>;
@@ -30,8 +31,14 @@ export function storedCollection<T>(
   storage: LineStorage = deviceStorage,
 ): StoredCollection<T> {
   const decode = recordDecoder(schema);
+  const shardOf = (id: string): string => `${name}/${hash(id) % shards}`;
 
   return {
+    async read(id) {
+      const lines = await storage.read(kind, shardOf(id));
+      return lines.map(decode).findLast((record) => record?.id === id)?.value;
+    },
+
     async readAll() {
       const entries = new Map<string, T>();
       const names = shards === 1 ? [`${name}/0`] : await storage.names(kind, `${name}/`);
@@ -49,7 +56,7 @@ export function storedCollection<T>(
       const added = new Map<string, string[]>();
       for (const [id, value] of entries) {
         const line = encodeRecord(id, value);
-        const shard = `${name}/${hash(id) % shards}`;
+        const shard = shardOf(id);
         const lines = added.get(shard) ?? [];
         if (value !== undefined) lines.push(line);
         added.set(shard, lines);
