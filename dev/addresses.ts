@@ -1,6 +1,11 @@
-/** Where the launcher or the test runner started the emulators and the stand-in web. */
-export const devHost = process.env.EXPO_PUBLIC_DEV_HOST ?? '127.0.0.1';
-export const authPort = Number(process.env.EXPO_PUBLIC_AUTH_PORT);
-export const firestorePort = Number(process.env.EXPO_PUBLIC_FIRESTORE_PORT);
-export const functionsPort = Number(process.env.EXPO_PUBLIC_FUNCTIONS_PORT);
-export const standInOrigin = `http://${devHost}:${process.env.EXPO_PUBLIC_STAND_IN_PORT}`;
+import { DEV_PORTS, LOOPBACK, type Ports } from './ports';
+
+// A test run writes its ports into the page, so that one export serves every run.
+const ports = (globalThis as { testPorts?: Ports }).testPorts ?? DEV_PORTS;
+
+/** Where the app finds the emulators and the stand-in web. `--lan` sets it for a phone. */
+export const devHost = process.env.EXPO_PUBLIC_DEV_HOST ?? LOOPBACK;
+export const authPort = ports.auth;
+export const firestorePort = ports.firestore;
+export const functionsPort = ports.functions;
+export const standInOrigin = `http://${devHost}:${ports.standIn}`;

@@ -1,8 +1,14 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const root = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
-// The app itself lives above this project.
-config.watchFolders = [path.dirname(__dirname)];
+
+// The app itself lives above this project, beside logs and exports that are no part of it.
+config.watchFolders = [root];
+const rootPattern = root.replace(/\W/g, '\\$&');
+config.resolver.blockList.push(
+  new RegExp(`^${rootPattern}/(\\.cache|\\.data|test-results|dev/dist|dev/functions/lib)/`),
+);
 
 module.exports = config;

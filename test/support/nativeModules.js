@@ -15,10 +15,8 @@ jest.mock('react-native-webview', () => {
   return { __esModule: true, default: View, WebView: View };
 });
 
-// Only the source passes through the plugin that turns its callbacks into worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
+// An icon would otherwise draw again, outside any test's control, once its font had loaded.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // FlashList draws no rows until it has measured them, and its own jestSetup does not load.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
