@@ -1,6 +1,9 @@
 import { Command } from 'commander';
+import { loadTeamCommand } from './commands/loadTeam';
+import { moderatorCommands } from './commands/moderators';
+import { previewCommand } from './commands/preview';
 
-const commands: Command[] = [];
+const commands = [previewCommand, loadTeamCommand, ...moderatorCommands];
 
 const program = new Command('admin').description("The operator's commands for Hashmark.");
 for (const command of commands) program.addCommand(command.showHelpAfterError());

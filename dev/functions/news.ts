@@ -1,3 +1,7 @@
 import type { NewsServices } from '../../functions/src/news';
+import { isPublicOrLoopback } from '../../functions/src/news/feeds/addressPolicy';
 
-export const localNews: NewsServices = {};
+/** The demo's outlets are served on this machine. */
+export const localNews: NewsServices = {
+  feedAccess: () => ({ allowsAddress: isPublicOrLoopback }),
+};
