@@ -28,6 +28,8 @@ export async function openDevice(browser: Browser, options: DeviceOptions = {}):
     colorScheme: dark ? 'dark' : 'light',
     ...others,
   });
+  // Chromium takes a page that was served while offline for a public one.
+  await context.grantPermissions(['local-network-access']);
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return context.newPage();
 }
