@@ -1,13 +1,11 @@
-import type {
-  Delivery,
-  DeliveryOutcome,
-  PushMessage,
-  PushSender,
-  PushTarget,
-} from '@domain/push/message';
+import type { Delivery, DeliveryOutcome, PushMessage, PushSender } from '@domain/push/message';
+
+/** Where a device keeps the id by which the relay knows it. */
+export const DEVICE_ID_KEY = 'dev/pushDeviceId';
 
 export type DeviceEvent =
-  { type: 'receive'; message: PushMessage } | { type: 'open'; target: PushTarget };
+  | { type: 'receive'; message: PushMessage }
+  | { type: 'open'; clusterId: string; articleId?: string };
 
 export interface LocalDevice {
   id: string;

@@ -35,7 +35,8 @@ export function pushRoutes({ startedAt }: StandInContext): Router {
   });
   router.post('/devices/:id/open', (request, response) => {
     const device = relay.device(request.params.id);
-    device.events.push({ type: 'open', target: request.body });
+    const { clusterId, articleId } = request.body;
+    device.events.push({ type: 'open', clusterId, articleId });
     response.redirect(303, device.appUrl ?? request.baseUrl);
   });
   router.post('/devices/:id/permission', (request, response) => {

@@ -1,14 +1,10 @@
-/** What a tap on a notification opens. */
-export interface PushTarget {
-  clusterId: string;
-  /** The version that the headline is from. */
-  articleId?: string;
-}
-
 /** One notification, as the functions send it and the app receives it. */
-export interface PushMessage extends Required<PushTarget> {
+export interface PushMessage {
   /** The same on every attempt to deliver it. */
   id: string;
+  clusterId: string;
+  /** The version that the headline is from. */
+  articleId: string;
   breaking: boolean;
   title: string;
   body: string;
