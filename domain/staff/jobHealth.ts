@@ -1,7 +1,7 @@
 import type { JobState } from '../jobs';
 import { MINUTE } from '../time';
 
-/** Every scheduled job, with how long after its last start it is overdue: its longest rest and a margin. */
+/** How long after its last start each job is overdue: its longest rest, and a margin. */
 export const SCHEDULED_JOBS = {
   pollNews: 15 * MINUTE,
   refreshScores: 70 * MINUTE,

@@ -4,7 +4,11 @@ import type { DeviceOwner, Registration } from '@domain/push/registration';
 import { MINUTE } from '@domain/time';
 import { pushStrings } from '@/i18n/en/push';
 import { appServices } from '@/platform/appServices';
-import { storedPushSettings, syncRegistration, type PushSettings } from '@/services/push/pushDevice';
+import {
+  storedPushSettings,
+  syncRegistration,
+  type PushSettings,
+} from '@/services/push/pushDevice';
 import { useBlockStore } from './blockStore';
 import { onReconnect } from './connectionStore';
 import { useFollowStore } from './followStore';

@@ -55,7 +55,11 @@ export function PushBanner(): ReactNode {
             tone={message.breaking ? 'alarm' : 'solid'}
           />
           <View style={styles.words}>
-            <AppText variant="detailStrong" ink={message.breaking ? 'danger' : 'brand'} numberOfLines={1}>
+            <AppText
+              variant="detailStrong"
+              ink={message.breaking ? 'danger' : 'brand'}
+              numberOfLines={1}
+            >
               {message.title}
             </AppText>
             <AppText variant="strong" numberOfLines={3}>

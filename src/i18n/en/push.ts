@@ -15,8 +15,10 @@ export const pushStrings = {
   couldNotTurnOn: 'Notifications couldn’t be turned on. Check your connection and try again.',
 
   deniedTitle: 'Notifications are blocked',
-  deniedOnPhone: 'Open Settings, choose Notifications and allow them for Hashmark. Then switch them on here.',
-  deniedInBrowser: 'Allow notifications in your browser’s settings for this site. Then switch them on here.',
+  deniedOnPhone:
+    'Open Settings, choose Notifications and allow them for Hashmark. Then switch them on here.',
+  deniedInBrowser:
+    'Allow notifications in your browser’s settings for this site. Then switch them on here.',
   openSettings: 'Open Settings',
   unavailableTitle: 'Notifications aren’t available',
   unavailable: 'This version of Hashmark can’t send them. Topics you follow still fill My Feed.',

@@ -13,7 +13,7 @@ type Told = v.InferOutput<typeof ToldSchema>;
 const NEVER_REGISTERED: Told = { json: JSON.stringify(null), at: 0 };
 
 interface SyncDeps {
-  told: StoredValue<Told>;
+  told: Pick<StoredValue<Told>, 'read' | 'write'>;
   send(registration: Registration | null): Promise<void>;
   now(): number;
 }

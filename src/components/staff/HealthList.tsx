@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '@/i18n/en/common';
+import { staffStrings } from '@/i18n/en/staff';
+import type { StaffData } from '@/store/staffStore';
+import { spacing } from '@/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { FormScroll } from '../FormScroll';
+import { MarkLoader } from '../MarkLoader';
+import { SectionHeading } from '../SectionHeading';
+
+interface HealthListProps<Report> extends StaffData<Report[]> {
+  renderCard: (report: Report) => ReactNode;
+  footnote?: string;
+}
+
+/** How many of some things are healthy, then a card for each. */
+export function HealthList<Report extends { status: string }>({
+  data: reports,
+  state,
+  refresh,
+  renderCard,
+  footnote,
+}: HealthListProps<Report>): ReactNode {
+  if (!reports && state !== 'failed') return <MarkLoader />;
+  if (!reports) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        title={staffStrings.loadFailed}
+        hint={staffStrings.loadFailedHint}
+        action={{ label: commonStrings.retry, onPress: refresh }}
+      />
+    );
+  }
+
+  const active = reports.filter(({ status }) => status !== 'inactive');
+  const healthy = active.filter(({ status }) => status === 'well' || status === 'running');
+  return (
+    <FormScroll>
+      <View style={styles.summary}>
+        <SectionHeading title={staffStrings.healthy(healthy.length, active.length)} />
+        <Button
+          compact
+          variant="tinted"
+          icon="refresh"
+          label={staffStrings.refresh}
+          busy={state === 'loading'}
+          onPress={refresh}
+        />
+      </View>
+      {state === 'failed' && (
+        <AppText role="alert" variant="detailStrong" ink="warning">
+          {staffStrings.refreshFailed}
+        </AppText>
+      )}
+      <View role="list" style={styles.cards}>
+        {reports.map(renderCard)}
+      </View>
+      {footnote ? (
+        <AppText variant="detail" ink="muted" centered>
+          {footnote}
+        </AppText>
+      ) : null}
+    </FormScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  cards: { gap: spacing.md },
+});
