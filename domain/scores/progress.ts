@@ -1,10 +1,27 @@
 import type { ReportedGame } from './game';
 
 const STAGES: ReportedGame['status'][] = ['scheduled', 'postponed', 'live', 'final'];
-const PERIODS = ['Q1', 'Q2', 'Half', 'Q3', 'Q4', 'OT', '2OT', '3OT'];
+
+export const HALF_TIME = 'Half';
+const QUARTERS = ['Q1', 'Q2', 'Q3', 'Q4'];
+export const PERIODS = ['Q1', 'Q2', HALF_TIME, 'Q3', 'Q4', 'OT', '2OT', '3OT'];
+const QUARTER_SECONDS = 15 * 60;
+
+export function isOvertime(period: string): boolean {
+  return period.includes('OT');
+}
 
 function secondsLeft(clock: string): number {
   return clock.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
+}
+
+/** From 0 at kickoff to 4 once regulation is over. */
+export function quartersPlayed({ period, clock }: ReportedGame): number {
+  if (period === HALF_TIME) return QUARTERS.length / 2;
+  if (period && isOvertime(period)) return QUARTERS.length;
+  const finished = QUARTERS.indexOf(period ?? '');
+  if (finished < 0) return 0;
+  return finished + (clock ? 1 - secondsLeft(clock) / QUARTER_SECONDS : 0);
 }
 
 function points(game: ReportedGame): number {

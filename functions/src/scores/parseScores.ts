@@ -6,7 +6,7 @@ import {
   hasStarted,
   type ReportedGame,
 } from '@domain/scores/game';
-import { isBehind } from '@domain/scores/progress';
+import { PERIODS, isBehind } from '@domain/scores/progress';
 import { ProviderError } from '../shared/fetchJson';
 import type { ScoresReply } from './scoresFeed';
 
@@ -18,6 +18,12 @@ const Text = v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.tr
 const Count = v.pipe(Text, v.regex(/^\d{1,3}$/), v.transform(Number));
 const Label = v.pipe(Text, v.nonEmpty(), v.maxLength(40));
 const Team = v.pipe(Text, v.toUpperCase(), v.regex(/^[A-Z0-9]{1,5}$/));
+const Period = v.pipe(
+  Label,
+  v.transform(
+    (text) => PERIODS.find((known) => known.toLowerCase() === text.toLowerCase()) ?? text,
+  ),
+);
 
 /** A time with no zone is refused, since it could be the stadium's, the provider's or UTC. */
 const Kickoff = v.pipe(
@@ -46,7 +52,7 @@ const EntrySchema = v.object({
   homeScore: v.nullish(Count),
   awayScore: v.nullish(Count),
   status: v.pipe(Text, v.toLowerCase(), v.picklist(GAME_STATUSES)),
-  period: detail(Label),
+  period: detail(Period),
   clock: detail(v.pipe(Text, v.regex(/^\d{1,2}:\d\d$/))),
   kickoff: Kickoff,
   kickoffTbd: v.nullish(v.boolean(), false),

@@ -1,7 +1,103 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { InlineNotice } from '@/components/InlineNotice';
+import { MarkLoader } from '@/components/MarkLoader';
+import { Masthead } from '@/components/Masthead';
+import { MastheadScreen } from '@/components/MastheadScreen';
+import { SkeletonCards } from '@/components/SkeletonCards';
+import { VideoGrid } from '@/components/videos/VideoGrid';
+import { YouTubeCredit } from '@/components/videos/YouTubeCredit';
+import { commonStrings } from '@/i18n/en/common';
 import { screenTitles } from '@/i18n/en/navigation';
+import { videosStrings as strings } from '@/i18n/en/videos';
+import type { ScreenProps } from '@/navigation/routes';
+import { useCatalogueStore } from '@/store/catalogueStore';
+import { showError } from '@/store/toastStore';
+import {
+  areUnavailable,
+  checkVideos,
+  followVideos,
+  loadMoreVideos,
+  useVideosStore,
+} from '@/store/videosStore';
+import { useWhileVisible } from '@/utils/useWhileVisible';
 
-export function VideosScreen(): ReactNode {
-  return <Screen title={screenTitles.Videos}>{null}</Screen>;
+/** A retry that changes nothing on screen must still be seen to have happened. */
+async function retry(): Promise<void> {
+  await checkVideos();
+  if (areUnavailable(useVideosStore.getState())) showError(strings.stillUnavailable);
+}
+
+function NoVideos(): ReactNode {
+  const state = useVideosStore();
+  if (state.check === 'pending') return <SkeletonCards />;
+  if (state.fault === 'unconfigured') {
+    return (
+      <EmptyState
+        icon="videocam-outline"
+        title={strings.unconfiguredTitle}
+        hint={strings.unconfiguredHint}
+      />
+    );
+  }
+  return areUnavailable(state) ? (
+    <EmptyState
+      icon="videocam-off-outline"
+      tone="warning"
+      title={strings.unavailable}
+      action={{ label: commonStrings.retry, onPress: retry }}
+    />
+  ) : (
+    <EmptyState
+      icon="videocam-outline"
+      title={strings.emptyTitle}
+      hint={strings.emptyHint}
+      action={{ label: strings.checkAgain, onPress: retry }}
+    />
+  );
+}
+
+export function VideosScreen({ navigation }: ScreenProps<'Videos'>): ReactNode {
+  useWhileVisible(followVideos);
+  const team = useCatalogueStore((state) => state.catalogue?.team);
+  const state = useVideosStore();
+  const { videos, paging } = state;
+  const [pulled, setPulled] = useState(false);
+  const listed = videos.length > 0;
+
+  const pull = (): void => {
+    setPulled(true);
+    void checkVideos().then(() => setPulled(false));
+  };
+
+  return (
+    <MastheadScreen>
+      <VideoGrid
+        data={videos}
+        onPlay={(videoId) => navigation.navigate('VideoPlayer', { videoId })}
+        refreshing={pulled}
+        onRefresh={pull}
+        onEndReached={loadMoreVideos}
+        onEndReachedThreshold={0.5}
+        ListHeaderComponent={
+          <>
+            <Masthead title={screenTitles.Videos} subtitle={strings.subtitle(team?.nickname)} />
+            {listed && areUnavailable(state) && (
+              <InlineNotice icon="refresh" message={strings.unavailable} onPress={retry} />
+            )}
+          </>
+        }
+        ListEmptyComponent={NoVideos}
+        ListFooterComponent={
+          <>
+            {paging === 'loading' && <MarkLoader size={28} />}
+            {paging === 'failed' && (
+              <InlineNotice icon="refresh" message={strings.unavailable} onPress={loadMoreVideos} />
+            )}
+            {listed && <YouTubeCredit />}
+          </>
+        }
+      />
+    </MastheadScreen>
+  );
 }

@@ -14,6 +14,7 @@ test('numbers as strings, other cases and a zone offset read like the clean form
     homeTeam: ' wsh',
     homeScore: '14',
     status: 'LIVE',
+    period: 'q2',
     kickoff: '2025-11-16T13:00-05:00',
     kickoffTbd: undefined,
     venue: 'ignored',

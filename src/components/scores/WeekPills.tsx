@@ -1,0 +1,88 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import type { WeekHeading } from '@domain/scores/weeks';
+import { scoresStrings as strings } from '@/i18n/en/scores';
+import { radius, sizes, spacing, themedStyles } from '@/theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+interface WeekPillsProps {
+  weeks: WeekHeading[];
+  selectedKey: string;
+  currentKey: string | undefined;
+  onSelect: (key: string) => void;
+}
+
+/** The season's weeks in a row that keeps the selected one in the middle. */
+export function WeekPills({ weeks, selectedKey, currentKey, onSelect }: WeekPillsProps): ReactNode {
+  const styles = useStyles();
+  const row = useRef<ScrollView>(null);
+  const placed = useRef(false);
+  const [rowWidth, setRowWidth] = useState(0);
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const centre = centres[selectedKey];
+
+  useEffect(() => {
+    if (!centre || !rowWidth) return;
+    row.current?.scrollTo({ x: Math.max(0, centre - rowWidth / 2), animated: placed.current });
+    placed.current = true;
+  }, [centre, rowWidth]);
+
+  const notePlace = (key: string, { nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setCentres((known) => ({ ...known, [key]: layout.x + layout.width / 2 }));
+
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      role="radiogroup"
+      aria-label={strings.weeks}
+      showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+      style={styles.row}
+      contentContainerStyle={styles.pills}
+    >
+      {weeks.map(({ key, label }, index) => {
+        const selected = key === selectedKey;
+        const restingInk = key === currentKey ? 'brand' : 'muted';
+        return (
+          <Touchable
+            // A browser reports a new place only for a new pill, so one that moves is made anew.
+            key={`${index} ${key}`}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onSelect(key)}
+            onLayout={(event) => notePlace(key, event)}
+            style={[styles.pill, selected && styles.selected]}
+          >
+            <AppText variant="control" ink={selected ? 'onBrand' : restingInk}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // A scroll view clips, so it reaches below the pills to hold their shadows.
+  row: { marginBottom: -spacing.lg },
+  pills: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 1,
+    paddingBottom: spacing.lg,
+  },
+  pill: {
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: spacing.xs,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: colors.cardEdge,
+  },
+  selected: { backgroundColor: colors.brand },
+}));

@@ -1,0 +1,45 @@
+import { UNDECIDED_TEAM, type Game } from '@domain/scores/game';
+import { isSameTeam, leagueTeam } from '@domain/scores/teams';
+import { useCatalogueStore } from '@/store/catalogueStore';
+import { useColors, type Colors } from '@/theme';
+
+export interface Side {
+  abbreviation: string;
+  name: string;
+  color: string;
+  score: number | null;
+  /** Points ahead of the other side; negative when behind. */
+  margin: number;
+  ours: boolean;
+}
+
+export type Sides = [away: Side, home: Side];
+
+/** The same colour each time for a team that the league table lacks. */
+function spareColor(abbreviation: string, colors: Colors): string {
+  if (abbreviation === UNDECIDED_TEAM) return colors.outline;
+  const sum = [...abbreviation].reduce((total, letter) => total * 3 + letter.charCodeAt(0), 0);
+  return colors.discs[sum % colors.discs.length] ?? colors.discs[0];
+}
+
+/** A team is named by the team file, the provider, the league table or, last, its abbreviation. */
+export function useSides(game: Game): Sides {
+  const colors = useColors();
+  const team = useCatalogueStore((state) => state.catalogue?.team);
+
+  const sideOf = (side: 'away' | 'home', other: 'away' | 'home'): Side => {
+    const abbreviation = game[`${side}Team`];
+    const score = game[`${side}Score`];
+    const ours = team && isSameTeam(abbreviation, team.abbreviation) ? team : undefined;
+    const listed = leagueTeam(abbreviation);
+    return {
+      abbreviation,
+      name: ours?.nickname ?? game[`${side}Name`] ?? listed?.nickname ?? abbreviation,
+      color: (ours ?? listed)?.color ?? spareColor(abbreviation, colors),
+      score,
+      margin: (score ?? 0) - (game[`${other}Score`] ?? 0),
+      ours: ours !== undefined,
+    };
+  };
+  return [sideOf('away', 'home'), sideOf('home', 'away')];
+}
