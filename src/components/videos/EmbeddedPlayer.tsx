@@ -3,7 +3,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { themedStyles } from '@/theme';
-import { openExternally } from '@/utils/links';
+import { openExternally } from '@/services/links';
 import { useWhileVisible } from '@/utils/useWhileVisible';
 import { playerOptions, playerScriptUrl, type EmbeddedPlayerProps } from './playerSetup';
 

@@ -6,7 +6,7 @@ import { watchUrl } from '@domain/videos/youTubeLinks';
 import { videosStrings as strings } from '@/i18n/en/videos';
 import { radius, spacing, themedStyles, typography } from '@/theme';
 import { timeAgo } from '@/utils/formatTime';
-import { openExternally } from '@/utils/links';
+import { openExternally } from '@/services/links';
 import { useNow } from '@/utils/useNow';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
