@@ -1,10 +1,11 @@
-import { termsOf } from '../news/searchTerms';
-import { compareText } from '../text';
-import { HOUR } from '../time';
+import { assignClusters, CLUSTER_WINDOW } from './clusters';
+import { readHeadlines, type Reading } from './reading/titles';
+import { findStorylines } from './storylines';
 import type { GroupingContext, Headline, HeadlineCluster, StorylineOf } from './types';
 
-export const CLUSTER_WINDOW = 48 * HOUR;
-/** How far before an article the stored clusters must reach for it to be grouped as always. */
+export { CLUSTER_WINDOW };
+
+/** How far back stored clusters are needed: those still open, and the titles that they learnt from. */
 export const GROUPING_MEMORY = 2 * CLUSTER_WINDOW;
 
 export interface Grouper {
@@ -17,36 +18,28 @@ export interface Grouper {
   findStorylines<C extends HeadlineCluster>(clusters: readonly C[]): StorylineOf<C>[];
 }
 
-export function createGrouper(_context: GroupingContext): Grouper {
+/** Groups the articles of one poll. Storylines reuse the titles that clustering has just read. */
+export function createGrouper(context: GroupingContext): Grouper {
+  let lastRead = new Map<string, Reading>();
+
+  function read(headlines: readonly Headline[]): Reading[] {
+    const readings = readHeadlines(headlines, context);
+    lastRead = new Map(readings.map((reading) => [reading.headline.id, reading]));
+    return readings;
+  }
+
   return {
     assignClusters(fresh, stored) {
-      const open = stored.map(({ id, startedAt, articles }) => ({
-        id,
-        time: Date.parse(startedAt),
-        words: termsOf(articles[0]?.title ?? ''),
-      }));
-      const assigned = new Map<string, string>();
-      const inOrder = [...fresh].sort(
-        (a, b) => compareText(a.publishedAt, b.publishedAt) || compareText(a.id, b.id),
+      return assignClusters(
+        read([...stored.flatMap(({ articles }) => articles), ...fresh]),
+        stored,
       );
-      for (const { id, title, publishedAt } of inOrder) {
-        const own = { id, time: Date.parse(publishedAt), words: termsOf(title) };
-        const match = open.find(({ time, words }) => {
-          const shared = words.filter((word) => own.words.includes(word)).length;
-          const similarity = shared / (words.length + own.words.length - shared);
-          return Math.abs(time - own.time) <= CLUSTER_WINDOW && similarity >= 0.6;
-        });
-        if (!match) open.push(own);
-        assigned.set(id, (match ?? own).id);
-      }
-      return assigned;
     },
-    findStorylines: (clusters) =>
-      clusters.map((cluster) => ({
-        id: cluster.id,
-        kind: 'story',
-        subject: '',
-        clusters: [cluster],
-      })),
+    findStorylines(clusters) {
+      const headlines = clusters.flatMap(({ articles }) => articles);
+      if (headlines.some(({ id, title }) => lastRead.get(id)?.headline.title !== title))
+        read(headlines);
+      return findStorylines(clusters, lastRead);
+    },
   };
 }

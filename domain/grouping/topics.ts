@@ -23,8 +23,8 @@ export function createTopicMatcher(
     for (const phrase of [name, ...aliases]) index.add(matchableWords(phrase), id);
   }
   return ({ title, summary }) => {
-    const inTitle = index.allIn(matchableWords(title));
-    return [...index.allIn(matchableWords(summary), inTitle)].sort();
+    const ids = [title, summary].flatMap((text) => index.allIn(matchableWords(text)));
+    return [...new Set(ids)].sort();
   };
 }
 

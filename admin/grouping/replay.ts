@@ -1,0 +1,56 @@
+import { createGrouper, GROUPING_MEMORY } from '@domain/grouping/grouper';
+import type { GroupingContext, Headline } from '@domain/grouping/types';
+import { compareText } from '@domain/text';
+import { MINUTE } from '@domain/time';
+import { groupBy } from './pairwise';
+
+const POLL_INTERVAL = 10 * MINUTE;
+
+interface Replay<H> {
+  /** Each is earliest first. */
+  clusters: H[][];
+  /** Each headline is where the poll that brought it put it. */
+  storylines: H[][];
+}
+
+/** Feeds headlines to grouping as the scheduled job would have met them, a poll at a time. */
+export function replayPolls<H extends Headline>(
+  headlines: readonly H[],
+  context: GroupingContext,
+): Replay<H> {
+  const inOrder = [...headlines].sort(
+    (a, b) => compareText(a.publishedAt, b.publishedAt) || compareText(a.id, b.id),
+  );
+  const clusters = new Map<string, { id: string; startedAt: string; articles: H[] }>();
+  const storylineOf = new Map<H | undefined, string>();
+
+  const polls = groupBy(
+    inOrder,
+    ({ publishedAt }) => Math.ceil(Date.parse(publishedAt) / POLL_INTERVAL) * POLL_INTERVAL,
+  );
+  for (const [now, fresh] of polls) {
+    const isRemembered = ({ startedAt }: { startedAt: string }): boolean =>
+      now - Date.parse(startedAt) <= GROUPING_MEMORY;
+    const grouper = createGrouper(context);
+    const assigned = grouper.assignClusters(fresh, [...clusters.values()].filter(isRemembered));
+    for (const headline of fresh) {
+      const id = assigned.get(headline.id) ?? headline.id;
+      if (!clusters.has(id))
+        clusters.set(id, { id, startedAt: headline.publishedAt, articles: [] });
+      clusters.get(id)?.articles.push(headline);
+    }
+
+    for (const storyline of grouper.findStorylines([...clusters.values()].filter(isRemembered))) {
+      // A long storyline gets a new id when its first cluster is forgotten, and is still the same.
+      const id = storylineOf.get(storyline.clusters.at(-1)?.articles[0]) ?? storyline.id;
+      for (const headline of storyline.clusters.flatMap(({ articles }) => articles)) {
+        if (!storylineOf.has(headline)) storylineOf.set(headline, id);
+      }
+    }
+  }
+
+  return {
+    clusters: [...clusters.values()].map(({ articles }) => articles),
+    storylines: [...groupBy(inOrder, (headline) => storylineOf.get(headline)).values()],
+  };
+}

@@ -1,0 +1,77 @@
+import { stemmer } from 'stemmer';
+import { compareText, wordsOf } from '../../text';
+import { PhraseIndex } from '../phraseIndex';
+import type { GroupingContext, Headline } from '../types';
+import { LEAGUE_TEAMS } from '../vocabulary/teams';
+import { gameGist } from './gameGist';
+import type { Gist } from './gist';
+import { termsOf } from './lexicon';
+import { moveGist } from './moveGist';
+import { withoutOutletSuffix } from './outletSuffix';
+import { People } from './people';
+import { Teams } from './teams';
+import { type Meaning, type Term, textsOf } from './terms';
+import { createWordSplitter } from './words';
+
+/** A longer title is read this far. */
+const MAX_TITLE_LENGTH = 300;
+
+/** A headline as grouping understands it. */
+export interface Reading {
+  headline: Headline;
+  time: number;
+  terms: Term[];
+  /** The normalised word set. */
+  words: string[];
+  gist: Gist | undefined;
+  /** The teams that it names, other than ours. */
+  otherTeams: string[];
+}
+
+function wordSetOf(terms: readonly Term[]): string[] {
+  const words: string[] = [];
+  const add = (word: string): unknown => words.includes(word) || words.push(word);
+  for (const { role, text, person } of terms) {
+    if (person?.given) add(stemmer(person.given));
+    if (role !== 'filler') add(person ? stemmer(text) : text);
+  }
+  return words;
+}
+
+/** Clubs publish under their own names too. */
+function outletNames({ sources = [], team }: GroupingContext): Set<string> {
+  const clubs = LEAGUE_TEAMS.map(([nickname, home]) => `${home} ${nickname}`);
+  const names = [...sources.map(({ name }) => name), ...clubs, ...(team ? [team.name] : [])];
+  return new Set(names.map((name) => wordsOf(name).join(' ')));
+}
+
+/**
+ * Reads headlines in order of publication, and gives them in that order. Each is read knowing only
+ * those before it, so it reads the same whether they came in one poll or in many.
+ */
+export function readHeadlines(headlines: readonly Headline[], context: GroupingContext): Reading[] {
+  const names = new PhraseIndex<Meaning>();
+  const teams = new Teams(names, context.team);
+  const people = new People(names, context.topics);
+  const outlets = outletNames(context);
+  const splitWords = createWordSplitter();
+
+  return headlines
+    .map((headline) => ({ headline, time: Date.parse(headline.publishedAt) }))
+    .sort((a, b) => a.time - b.time || compareText(a.headline.id, b.headline.id))
+    .map(({ headline, time }) => {
+      const title = withoutOutletSuffix(headline.title.slice(0, MAX_TITLE_LENGTH), outlets);
+      const listed = termsOf(splitWords(title), names);
+      teams.learnFrom(listed);
+      const terms = people.markIn(listed);
+      const game = gameGist(terms, teams.ours);
+      return {
+        headline,
+        time,
+        terms,
+        words: wordSetOf(terms),
+        gist: game?.fact ? game : (moveGist(terms) ?? game),
+        otherTeams: textsOf(terms, 'team').filter((team) => team !== teams.ours),
+      };
+    });
+}
