@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import { EmailSchema } from '@domain/accounts/signIn';
+import { signInStrings } from '@/i18n/en/accounts';
+import { openSitePage } from '@/services/links';
+import { sendCode } from '@/store/accountActions';
+import { useSessionStore } from '@/store/sessionStore';
+import { Button } from '../Button';
+import { TextField } from '../TextField';
+import { StepIntro } from './StepIntro';
+import { useAttempt } from './useAttempt';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
+  const reason = useSessionStore(({ waiting }) => waiting?.reason ?? signInStrings.defaultReason);
+  const [email, setEmail] = useState(initialEmail);
+  const { busy, error, clearError, run } = useAttempt();
+
+  const submit = async (): Promise<void> => {
+    if (await run(() => sendCode(email))) onSent(v.parse(EmailSchema, email));
+  };
+
+  return (
+    <>
+      <StepIntro title={signInStrings.emailTitle} sentence={reason} />
+      <TextField
+        label={signInStrings.emailLabel}
+        placeholder={signInStrings.emailPlaceholder}
+        hint={signInStrings.emailHint}
+        error={error}
+        value={email}
+        onChangeText={(text) => {
+          setEmail(text);
+          clearError();
+        }}
+        onSubmitEditing={submit}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        autoFocus
+      />
+      <Button label={signInStrings.sendCode} busy={busy} onPress={submit} />
+      <Button
+        role="link"
+        variant="plain"
+        compact
+        label={signInStrings.privacy}
+        onPress={() => openSitePage('privacy')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { accountStrings, signInStrings } from '@/i18n/en/accounts';
+import { openSitePage } from '@/services/links';
+import { chooseName } from '@/store/accountActions';
+import { sizes, spacing } from '@/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { NameField } from './NameField';
+import { StepIntro } from './StepIntro';
+import { useAttempt } from './useAttempt';
+
+export function NameStep(): ReactNode {
+  const [name, setName] = useState('');
+  const [accepts, setAccepts] = useState(false);
+  const [saved, setSaved] = useState(false);
+  const { busy, error, clearError, run } = useAttempt();
+
+  const submit = async (): Promise<void> => {
+    if (accepts && (await run(() => chooseName(name)))) setSaved(true);
+  };
+
+  return (
+    <>
+      <StepIntro title={signInStrings.nameTitle} sentence={signInStrings.nameReason} />
+      <NameField
+        hint={accountStrings.nameHint}
+        error={error}
+        value={name}
+        onChangeText={(text) => {
+          setName(text);
+          clearError();
+        }}
+        onSubmitEditing={submit}
+      />
+      <Touchable
+        role="checkbox"
+        aria-checked={accepts}
+        onPress={() => setAccepts(!accepts)}
+        style={styles.terms}
+      >
+        <Icon name={accepts ? 'checkbox' : 'square-outline'} size={26} ink="brand" />
+        <AppText style={styles.termsLabel}>{signInStrings.acceptTerms}</AppText>
+      </Touchable>
+      <Button
+        label={signInStrings.finish}
+        disabled={!accepts}
+        busy={busy || saved}
+        onPress={submit}
+      />
+      <Button
+        role="link"
+        variant="plain"
+        compact
+        label={signInStrings.readTerms}
+        onPress={() => openSitePage('terms')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  termsLabel: { flex: 1 },
+});
