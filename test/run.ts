@@ -24,7 +24,7 @@ runCommand(async () => {
 
   // The servers get ready while the suites that need none run.
   const ports = await claimPorts();
-  const backend = needsBackend && startBackend(ports, emulators, FRUGAL_JVM);
+  const backend = needsBackend && startBackend({ ports, emulators, env: FRUGAL_JVM });
   const webApp = needsBrowser && exportWebApp().then(() => serveWebApp(ports));
 
   const tallies = [

@@ -47,6 +47,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
     },
     logFile: options.logFile,
     readyLine: /All emulators ready/,
+    failureLine: /Failed to load function definition/,
     onLine: options.onLine,
   });
 }

@@ -7,7 +7,10 @@ import { fromRoot } from './paths';
 const FIREBASE_PACKAGES = ['firebase-admin', 'firebase-functions'];
 
 /** Builds the functions' dev entry into a folder that the emulator can load. */
-export async function bundleFunctions(directory: string): Promise<BuildContext> {
+export async function bundleFunctions(
+  directory: string,
+  entry = fromRoot('dev/functions/index.ts'),
+): Promise<BuildContext> {
   const dependencies = Object.fromEntries(FIREBASE_PACKAGES.map((name) => [name, '*']));
   await mkdir(directory, { recursive: true });
   await writeFile(
@@ -15,7 +18,7 @@ export async function bundleFunctions(directory: string): Promise<BuildContext> 
     JSON.stringify({ main: 'index.js', dependencies }),
   );
   const bundler = await context({
-    entryPoints: [fromRoot('dev/functions/index.ts')],
+    entryPoints: [entry],
     outfile: path.join(directory, 'index.js'),
     bundle: true,
     platform: 'node',

@@ -15,6 +15,8 @@ export interface ServiceOptions {
   logFile: string;
   /** The line of output that says it takes requests. */
   readyLine: RegExp;
+  /** A line that says it could not start, though it goes on running. */
+  failureLine?: RegExp;
   onLine?: (line: string) => void;
 }
 
@@ -38,19 +40,22 @@ export async function startService(options: ServiceOptions): Promise<Service> {
     await ended;
   });
 
+  const failure = (what: string): SetupError =>
+    new SetupError(`${options.name} ${what}: ${options.logFile} says why.`);
   const log = createWriteStream(options.logFile);
-  const ready = new Promise<void>((resolve) => {
+  const ready = new Promise<void>((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (rawLine) => {
         const line = stripVTControlCharacters(rawLine);
         log.write(`${line}\n`);
         options.onLine?.(line);
         if (options.readyLine.test(line)) resolve();
+        if (options.failureLine?.test(line)) reject(failure('could not start'));
       });
     }
   });
   const crashed = ended.then(() => {
-    throw new SetupError(`${options.name} stopped unexpectedly: ${options.logFile} says why.`);
+    throw failure('stopped unexpectedly');
   });
   await Promise.race([ready, crashed]);
   return { crashed };

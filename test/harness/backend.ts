@@ -28,19 +28,26 @@ export async function claimPorts(): Promise<Ports> {
   return ports;
 }
 
+interface BackendOptions {
+  ports: Ports;
+  emulators: EmulatorName[];
+  functionsEntry?: string;
+  env?: Record<string, string>;
+}
+
 /** Starts empty emulators and a stand-in web without demo content, until the command ends. */
-export async function startBackend(
-  ports: Ports,
-  emulators: EmulatorName[],
-  env: Record<string, string>,
-): Promise<void> {
+export async function startBackend(options: BackendOptions): Promise<void> {
+  const { ports, emulators, functionsEntry, env = {} } = options;
   process.env.TEST_EMULATORS = emulators.join();
   await mkdir(fromRoot('.cache'), { recursive: true });
   const directory = await mkdtemp(fromRoot('.cache/run-'));
   beforeExit(() => rm(directory, { recursive: true, force: true }));
 
   const functionsDirectory = path.join(directory, 'functions');
-  if (emulators.includes('functions')) await (await bundleFunctions(functionsDirectory)).dispose();
+  if (emulators.includes('functions')) {
+    const bundler = await bundleFunctions(functionsDirectory, functionsEntry);
+    await bundler.dispose();
+  }
 
   const triggers = watchTriggers();
   await startStandIns(ports, triggers);

@@ -3,9 +3,8 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
-import { SetupError } from '../../dev/backend/command';
+import { exportApp } from '../../dev/backend/exportApp';
 import { fromRoot } from '../../dev/backend/paths';
-import { runProgram } from '../../dev/backend/program';
 import type { Ports } from '../../dev/ports';
 import { listen } from '../../dev/web/listen';
 
@@ -42,10 +41,7 @@ function digestOfInputs(): string {
 export async function exportWebApp(): Promise<void> {
   const digest = digestOfInputs();
   if (existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === digest) return;
-  const expo = await runProgram('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], {
-    cwd: fromRoot('dev'),
-  });
-  if (expo.failed) throw new SetupError(`The web app did not build.\n${expo.all}`);
+  await exportApp(fromRoot('dev'), OUTPUT, ['--platform', 'web']);
   await writeFile(STAMP, digest);
 }
 
@@ -53,7 +49,7 @@ export async function exportWebApp(): Promise<void> {
 export async function serveWebApp(ports: Ports): Promise<void> {
   const page = (await readFile(path.join(OUTPUT, 'index.html'), 'utf8')).replace(
     '</head>',
-    `<script>globalThis.testPorts = ${JSON.stringify(ports)}</script></head>`,
+    `<script>globalThis.testPorts ??= ${JSON.stringify(ports)}</script></head>`,
   );
   const server = express()
     .use(express.static(OUTPUT, { index: false, dotfiles: 'allow', maxAge: '1h' }))

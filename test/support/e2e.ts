@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { watchConsole } from './consoleWatch';
 import { openDevice, type DeviceOptions } from './devices';
+import { startOutlets, type Outlets } from './outlets';
 import { wipe } from './wired';
 
 interface Fixtures {
@@ -8,6 +9,8 @@ interface Fixtures {
   newDevice: (options?: DeviceOptions) => Promise<Page>;
   /** Excuses the console messages that this test provokes, such as a refused call's status. */
   allowConsole: (pattern: RegExp) => void;
+  /** A stored team whose outlets publish what the flow tells them to. */
+  outlets: Outlets;
   allowedMessages: RegExp[];
   emptyBackend: void;
 }
@@ -31,6 +34,12 @@ export const test = base.extend<Fixtures>({
     const unexpected = problems.filter((text) => !allowedMessages.some((it) => it.test(text)));
     await Promise.all(pages.map((page) => page.context().close()));
     expect(unexpected, 'the console is silent').toEqual([]);
+  },
+
+  outlets: async ({}, provide) => {
+    const outlets = await startOutlets();
+    await provide(outlets);
+    outlets.close();
   },
 
   page: async ({ newDevice }, provide) => provide(await newDevice()),
