@@ -1,24 +1,24 @@
 :root {
   color-scheme: light dark;
-  --page: #f8fafc;
+  --page: #f6f8fb;
   --card: #ffffff;
   --text: #0f172a;
-  --muted: #475569;
+  --muted: #566378;
   --brand: #1e40af;
-  --tint: #dbeafe;
+  --tint: #e3edff;
   --hairline: #e2e8f0;
   --edge: 0 2px 12px rgb(15 23 42 / 6%);
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #0b1120;
-    --card: #162033;
+    --page: #0a0f18;
+    --card: #141b27;
     --text: #f1f5f9;
-    --muted: #a3b1c6;
-    --brand: #8ab4ff;
-    --tint: #1c2f57;
-    --hairline: #27344b;
+    --muted: #9fadc1;
+    --brand: #7fb0ff;
+    --tint: #182b50;
+    --hairline: #273346;
     --edge: 0 0 0 1px var(--hairline);
   }
 }
@@ -47,7 +47,7 @@ a {
   border-radius: 0 0 28px 28px;
   background:
     repeating-linear-gradient(90deg, transparent 0 70px, rgb(255 255 255 / 6%) 70px 72px),
-    linear-gradient(135deg, #0b1b4d, #1d4ed8);
+    linear-gradient(160deg, #0c1745, #1b3aa0, #2159d6);
   color: #ffffff;
 }
 
@@ -70,7 +70,7 @@ a {
 
 .masthead p {
   margin: 0;
-  color: #dbeafe;
+  color: #dbe7ff;
 }
 
 main {
