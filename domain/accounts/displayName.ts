@@ -11,11 +11,11 @@ const INVISIBLE = /[\p{Cc}\p{Cf}\p{Co}\p{Cs}\u115f\u1160\u3164\uffa0]/gu;
 /** The name as it is stored: nothing invisible, and single spaces between words. */
 export function tidyName(typed: string): string {
   return typed
-    .normalize('NFC')
     .split(/\s/)
     .map((word) => word.replace(INVISIBLE, ''))
     .filter(Boolean)
-    .join(' ');
+    .join(' ')
+    .normalize('NFC');
 }
 
 /** What is wrong with a tidied name, if anything. */

@@ -20,7 +20,7 @@ describe.each([
     readers: [],
     names:
       'signInCodes suspensions rateLimits recipients alerts alertPages purchases jobs jobState ' +
-      'countedComments anythingElse',
+      'newsState countedComments anythingElse',
   },
 ])('written by the server and read by $audience', ({ readers, names }) => {
   test.concurrent.each(names.split(' '))('%s', async (name) => {

@@ -37,8 +37,8 @@ export class MailError extends Error {
 
   constructor({ code = 'unknown', command, response = '', responseCode }: SmtpFault) {
     super(`The mail was not sent (${[code, responseCode].filter(Boolean).join(' ')}).`);
-    // Status 5.1.x is about the address. Other refusals, such as of relaying, are about our set-up.
-    this.badAddress = command === 'RCPT TO' && /\b5\.1\.\d/.test(response);
+    // Statuses 5.1.1 to 5.1.3 are about the address. Other refusals are about our set-up.
+    this.badAddress = command === 'RCPT TO' && /\b5\.1\.[1-3]\b/.test(response);
   }
 }
 
