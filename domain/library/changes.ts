@@ -74,9 +74,11 @@ export function applyChange<T>(
 ): AccountEntry<T> | undefined {
   const value = valueAfter(kind, entry?.value, change);
   if (value === undefined || entry?.changeIds.includes(change.id)) return undefined;
+  // Neither device knows of a double removal, so it gets an id on which neither's Undo is based.
+  const ids = value === null && entry?.value === null ? [change.id, `${change.id}+`] : [change.id];
   return {
     value,
     revision: (entry?.revision ?? 0) + 1,
-    changeIds: [...(entry?.changeIds ?? []), change.id].slice(-REMEMBERED_CHANGES),
+    changeIds: [...(entry?.changeIds ?? []), ...ids].slice(-REMEMBERED_CHANGES),
   };
 }

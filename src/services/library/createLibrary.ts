@@ -49,7 +49,7 @@ export function createLibrary(outbox: Outbox, deps: ShelfDeps): Library {
 
   async function handOver(uid: string | null): Promise<void> {
     const wiped = owner === null || deps.storage.wipe('personal');
-    outbox.forget();
+    if (owner !== null) outbox.forget();
     setOwner(uid);
     // If the wipe failed, the last owner's name stays on the data, and the next launch wipes it.
     if ((await wiped) && uid && uid === owner) await storedOwner.write(uid);
