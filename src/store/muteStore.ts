@@ -34,10 +34,17 @@ export function setMuted({ kind, value }: MuteTarget, muted: boolean): Promise<b
     : shelf.remove(muteId({ kind, value }));
 }
 
+function announceMuted(target: MuteTarget, name: string, muted: boolean): void {
+  const message = muted ? libraryStrings.muted(name) : libraryStrings.unmuted(name);
+  offerUndo(setMuted(target, muted), message, () => setMuted(target, !muted));
+}
+
+export function unmuteWord(word: string): void {
+  announceMuted({ kind: 'word', value: word }, word, false);
+}
+
 export function toggleTopicMute(topicId: string): void {
   const topic: MuteTarget = { kind: 'topic', value: topicId };
-  const muted = !shelf.entries.has(muteId(topic));
   const name = useCatalogueStore.getState().topics.get(topicId)?.name ?? topicId;
-  const message = muted ? libraryStrings.muted(name) : libraryStrings.unmuted(name);
-  offerUndo(setMuted(topic, muted), message, () => setMuted(topic, !muted));
+  announceMuted(topic, name, !shelf.entries.has(muteId(topic)));
 }
