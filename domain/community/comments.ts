@@ -1,3 +1,4 @@
+import { compareText } from '../text';
 import { containsSlur } from './language';
 
 export const MAX_COMMENT_LENGTH = 1000;
@@ -38,4 +39,29 @@ export function commentFault(body: string): CommentFault | null {
   if (!/[^\s\p{Cf}\p{Cc}]/u.test(body)) return 'empty';
   if (body.length > MAX_COMMENT_LENGTH) return 'tooLong';
   return containsSlur(body) ? 'slur' : null;
+}
+
+export function oldestFirst(a: Comment, b: Comment): number {
+  return compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+}
+
+/** A comment as one fan sees it. `unsent` is theirs, and still in the queue. */
+export interface ThreadRow {
+  comment: Comment;
+  unsent: boolean;
+}
+
+/**
+ * The posted comments in order and then the unsent, each once, without those of blocked users.
+ * Of two posted copies the later in the list is the truer.
+ */
+export function threadRows(
+  posted: readonly Comment[],
+  unsent: readonly Comment[],
+  blockedUsers: Pick<ReadonlySet<string>, 'has'>,
+): ThreadRow[] {
+  const byId = new Map(posted.map((comment) => [comment.id, comment]));
+  return [...[...byId.values()].sort(oldestFirst), ...unsent.filter(({ id }) => !byId.has(id))]
+    .filter(({ authorId }) => !blockedUsers.has(authorId))
+    .map((comment) => ({ comment, unsent: !byId.has(comment.id) }));
 }
