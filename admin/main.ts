@@ -1,9 +1,10 @@
 import { Command } from 'commander';
+import { importRosterCommand } from './commands/importRoster';
 import { loadTeamCommand } from './commands/loadTeam';
 import { moderatorCommands } from './commands/moderators';
 import { previewCommand } from './commands/preview';
 
-const commands = [previewCommand, loadTeamCommand, ...moderatorCommands];
+const commands = [previewCommand, importRosterCommand, loadTeamCommand, ...moderatorCommands];
 
 const program = new Command('admin').description("The operator's commands for Hashmark.");
 for (const command of commands) program.addCommand(command.showHelpAfterError());

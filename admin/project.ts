@@ -1,8 +1,7 @@
-import { createInterface } from 'node:readline/promises';
 import { Command } from 'commander';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import { askOperator } from './confirm';
 
 export interface ProjectOptions {
   project: string;
@@ -30,6 +29,7 @@ export async function withProject(
 ): Promise<void> {
   console.log(`Project: ${options.project}`);
   // Loading these takes longer than the whole of a command that needs no project.
+  const { deleteApp, initializeApp } = await import('firebase-admin/app');
   const { getAuth } = await import('firebase-admin/auth');
   const { getFirestore } = await import('firebase-admin/firestore');
   const app = initializeApp({ projectId: options.project }, 'admin');
@@ -43,15 +43,5 @@ export async function withProject(
     });
   } finally {
     await deleteApp(app);
-  }
-}
-
-async function askOperator(question: string): Promise<void> {
-  process.stdout.write(`${question} [y/N] `);
-  const lines = createInterface({ input: process.stdin });
-  const answer = await lines[Symbol.asyncIterator]().next();
-  lines.close();
-  if (!/^y(es)?$/i.test(String(answer.value).trim())) {
-    throw new Error('Nothing was changed. Answer "y", or pass --yes.');
   }
 }

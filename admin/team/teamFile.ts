@@ -1,3 +1,4 @@
+import { rename, writeFile } from 'node:fs/promises';
 import * as v from 'valibot';
 import type { Catalogue } from '@domain/news/catalogue';
 import { TeamFileSchema } from '@domain/news/teamFile';
@@ -10,7 +11,17 @@ export async function readTeamFile(path: string): Promise<Catalogue> {
   return checkTeamFile(parseJson(await readText(path), path), path);
 }
 
-export function checkTeamFile(value: unknown, path: string): Catalogue {
+/** Replaces a team file in one step, so that an interruption can't leave half of it. */
+export async function writeTeamFile(path: string, teamFile: Catalogue): Promise<void> {
+  const draft = `${path}.${process.pid}.tmp`;
+  await writeFile(
+    draft,
+    `${JSON.stringify(checkTeamFile(teamFile, `The new ${path}`), null, 2)}\n`,
+  );
+  await rename(draft, path);
+}
+
+function checkTeamFile(value: unknown, path: string): Catalogue {
   const result = v.safeParse(TeamFileSchema, value, { abortPipeEarly: true });
   if (result.success) return result.output;
   const faults = result.issues
@@ -21,9 +32,9 @@ export function checkTeamFile(value: unknown, path: string): Catalogue {
   throw new Error(`${path} is not a valid team file:\n${faults.join('\n')}`);
 }
 
-function fieldName({ path = [] as never }: v.BaseIssue<unknown>): string {
-  const steps = path.map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
-  return steps.join('').slice(1) || 'the file';
+function fieldName({ path }: v.BaseIssue<unknown>): string {
+  const steps = path?.map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  return steps?.join('').slice(1) || 'the file';
 }
 
 function parseJson(text: string, path: string): unknown {

@@ -24,6 +24,10 @@ const Id = v.pipe(
   v.maxLength(MAX_ID_LENGTH, `must be at most ${MAX_ID_LENGTH} characters`),
 );
 
+function either<Word extends string>(one: Word, other: Word): v.GenericSchema<string, Word> {
+  return v.pipe(Text, v.toLowerCase(), v.picklist([one, other], `must be "${one}" or "${other}"`));
+}
+
 /** A misspelt field is refused, since it would otherwise be silently lost. */
 function fields<Entries extends v.ObjectEntries>(
   entries: Entries,
@@ -73,7 +77,7 @@ export const TeamFileSchema: v.GenericSchema<unknown, Catalogue> = fields({
         v.check((url) => isWebUrl(url) && URL.canParse(url), 'must be an http(s) address'),
       ),
       active: v.optional(v.boolean('must be true or false'), true),
-      scope: v.optional(v.picklist(['team', 'league'], 'must be "team" or "league"'), 'team'),
+      scope: v.optional(either('team', 'league'), 'team'),
     }),
     MAX_SOURCES,
   ),
@@ -81,7 +85,7 @@ export const TeamFileSchema: v.GenericSchema<unknown, Catalogue> = fields({
     fields({
       id: Id,
       name: Name,
-      kind: v.picklist(['player', 'subject'], 'must be "player" or "subject"'),
+      kind: either('player', 'subject'),
       aliases: Aliases,
     }),
     MAX_TOPICS,

@@ -12,7 +12,8 @@ const TRACKING_PARAMETERS = [
 
 /** The absolute http(s) address that a link stands for, or null if it is anything else. */
 export function webUrl(link: string | undefined, base?: string): string | null {
-  const url = link?.trim() ? URL.parse(link.trim(), base) : null;
+  const written = link?.trim();
+  const url = written && written.length <= MAX_URL_LENGTH ? URL.parse(written, base) : null;
   if (!url || !isWebUrl(url.href) || url.href.length > MAX_URL_LENGTH) return null;
   // "https://outlet.example@elsewhere.example" only poses as the outlet.
   return url.username || url.password ? null : url.href;

@@ -5,11 +5,13 @@ import type { FeedBody } from './feedClient';
 import { FeedError } from './feedError';
 import { readJsonFeed } from './jsonFeed';
 import { canonicalUrl, webUrl } from './links';
-import { readHtml, tidy } from './plainText';
+import { readHtml, stripHeadlineTags, tidy } from './plainText';
 import type { RawFeed, RawItem } from './rawFeed';
 import { readXmlFeed } from './xmlFeed';
 
 const MAX_ITEMS = 200;
+/** A feed that is all repeats or bad links is not searched to its end. */
+const MAX_ITEMS_TRIED = 5 * MAX_ITEMS;
 const MAX_TITLE_LENGTH = 300;
 const MAX_SUMMARY_LENGTH = 280;
 
@@ -35,6 +37,7 @@ export interface Feed {
 /** Turns the bytes of an RSS, Atom or JSON feed into its newest items. Throws a `FeedError`. */
 export function parseFeed(body: FeedBody): Feed {
   const text = decode(body).trimStart();
+  if (!text) throw new FeedError('The feed is empty.');
   const raw = text.startsWith('{') ? readJsonFeed(text) : readXmlFeed(text);
   const items = newestItems(raw, resolveBase(body.url, [raw.selfLink, raw.siteLink]));
   if (items.length === 0 && raw.items.length > 0) {
@@ -60,7 +63,8 @@ function resolveBase(url: string, links: (string | undefined)[] = []): string {
 function newestItems(feed: RawFeed, base: string): FeedItem[] {
   const dated = feed.items
     .map((raw) => ({ raw, time: parseDate(raw.date) }))
-    .sort((a, b) => (b.time ?? 0) - (a.time ?? 0));
+    .sort((a, b) => (b.time ?? 0) - (a.time ?? 0))
+    .slice(0, MAX_ITEMS_TRIED);
 
   const items: FeedItem[] = [];
   const seen = new Set<string>();
@@ -77,7 +81,7 @@ function newestItems(feed: RawFeed, base: string): FeedItem[] {
 
 function normalise(raw: RawItem, time: number | null, base: string): FeedItem | null {
   const url = webUrl(raw.link, base);
-  const title = url && tidy(raw.title, MAX_TITLE_LENGTH);
+  const title = tidy(raw.titleIsHtml ? stripHeadlineTags(raw.title) : raw.title, MAX_TITLE_LENGTH);
   if (!url || !title) return null;
 
   let summary = '';

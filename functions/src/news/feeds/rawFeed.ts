@@ -3,6 +3,7 @@ import { FeedError } from './feedError';
 /** An item as its feed writes it. A field that the feed lacks is undefined. */
 export interface RawItem {
   title: string;
+  titleIsHtml?: boolean;
   link?: string;
   guid?: string;
   date?: string;

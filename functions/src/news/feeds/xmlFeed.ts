@@ -1,20 +1,17 @@
 import { escapeUTF8 } from 'entities';
 import { isWebUrl } from '@domain/urls';
 import { FeedError } from './feedError';
-import { stripHeadlineTags } from './plainText';
 import type { RawFeed, RawItem } from './rawFeed';
 import { scanXml, type XmlField } from './xmlScanner';
 
 /** When it was published, or failing that when it last changed. */
 const DATE_FIELDS = ['pubdate', 'published', 'issued', 'dc:date', 'updated', 'modified'];
-/** Markup aside, a headline is cut far shorter than this. */
-const MAX_MARKED_UP_TITLE = 2000;
 
 /** Reads RSS 0.9 to 2.0 and Atom. Real feeds mix their elements, so one reader knows them all. */
 export function readXmlFeed(xml: string): RawFeed {
   const items: RawItem[] = [];
   const { channel, complete } = scanXml(xml, (fields, bases) => {
-    const title = textOf(fields, 'title', 'dc:title', 'media:title');
+    const title = fieldOf(fields, 'title', 'dc:title', 'media:title');
     if (title) items.push(itemOf(title, fields, bases));
   });
   if (!complete && items.length === 0) throw new FeedError('The feed is cut short.');
@@ -26,9 +23,10 @@ export function readXmlFeed(xml: string): RawFeed {
   };
 }
 
-function itemOf(title: string, fields: XmlField[], bases: string[]): RawItem {
+function itemOf(title: XmlField, fields: XmlField[], bases: string[]): RawItem {
   return {
-    title: stripHeadlineTags(title.slice(0, MAX_MARKED_UP_TITLE)),
+    title: title.text,
+    titleIsHtml: title.attributes.type !== 'text',
     link: pageLinkOf(fields) ?? permalinkOf(fields),
     guid: textOf(fields, 'guid', 'id'),
     date: textOf(fields, ...DATE_FIELDS),
