@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 import type { Cluster } from '@domain/news/cluster';
 import type { SourceHealth } from '@domain/news/sourceHealth';
 import type { JobReport } from '@domain/staff/jobHealth';
-import { commonStrings } from '@/i18n/en/common';
 import { pushStrings } from '@/i18n/en/push';
-import { isOfflineError } from '@/services/connection';
 import { fetchJobReports, fetchSourceHealth, sendBreakingFlag } from '@/services/staff';
 import { askToConfirm } from './confirmStore';
 import { onReconnect } from './connectionStore';
 import { useSessionStore } from './sessionStore';
-import { showError, showToast } from './toastStore';
+import { showFailure } from './showFailure';
+import { showToast } from './toastStore';
 
 export interface StaffData<T> {
   /** The last good reply. */
@@ -23,7 +22,7 @@ export function useIsModerator(): boolean {
 }
 
 /** Staff data is kept only while its screen is, so none is left for the device's next user. */
-function useStaffData<T>(load: () => Promise<T>): StaffData<T> {
+export function useStaffData<T>(load: () => Promise<T>): StaffData<T> {
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ attempt: number; data?: T; failed?: boolean }>();
 
@@ -67,6 +66,6 @@ export async function flagAsBreaking({ id, articles }: Cluster): Promise<void> {
   try {
     showToast(pushStrings.flagged[await sendBreakingFlag(id)]);
   } catch (error) {
-    showError(isOfflineError(error) ? commonStrings.needsConnection : commonStrings.failed);
+    showFailure(error);
   }
 }
