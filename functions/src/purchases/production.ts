@@ -1,3 +1,41 @@
+import { defineSecret } from 'firebase-functions/params';
+import * as v from 'valibot';
 import type { PurchasesServices } from '.';
+import { readSetting } from '../shared/settings';
+import { appStoreVerifier } from './appStore';
+import { googlePlayVerifier } from './googlePlay';
 
-export const productionPurchases: PurchasesServices = {};
+/** The functions' own service account, which the Play Console must have invited. */
+async function playAccessToken(): Promise<string> {
+  const { GoogleAuth } = await import('google-auth-library');
+  const auth = new GoogleAuth({ scopes: 'https://www.googleapis.com/auth/androidpublisher' });
+  return (await auth.getAccessToken()) ?? '';
+}
+
+export const productionPurchases: PurchasesServices = {
+  secrets: [defineSecret('APP_STORE_PRIVATE_KEY')],
+  verifiers: new Map([
+    [
+      'app_store',
+      appStoreVerifier(() => ({
+        // App Review buys in the sandbox, with the build that is then released.
+        origins: ['https://api.storekit.apple.com', 'https://api.storekit-sandbox.apple.com'],
+        bundleId: readSetting('APP_STORE_BUNDLE_ID', v.string()),
+        issuerId: readSetting('APP_STORE_ISSUER_ID', v.string()),
+        keyId: readSetting('APP_STORE_KEY_ID', v.string()),
+        privateKey: readSetting(
+          'APP_STORE_PRIVATE_KEY',
+          v.pipe(v.string(), v.startsWith('-----BEGIN')),
+        ),
+      })),
+    ],
+    [
+      'google_play',
+      googlePlayVerifier(() => ({
+        origin: 'https://androidpublisher.googleapis.com',
+        packageName: readSetting('GOOGLE_PLAY_PACKAGE', v.string()),
+        accessToken: playAccessToken,
+      })),
+    ],
+  ]),
+};

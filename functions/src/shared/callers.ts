@@ -38,3 +38,18 @@ export const InstallSecretSchema = v.pipe(v.string(), v.minLength(32), v.maxLeng
 export function digestId(value: string): string {
   return createHash('sha256').update(value).digest('hex').slice(0, 40);
 }
+
+/** A fan who may be signed out. */
+export interface DeviceCaller {
+  uid: string | null;
+  deviceId: string;
+  address: string;
+}
+
+export function deviceCaller(request: CallableRequest, installSecret: string): DeviceCaller {
+  return {
+    uid: request.auth?.uid ?? null,
+    deviceId: digestId(installSecret),
+    address: callerAddress(request),
+  };
+}

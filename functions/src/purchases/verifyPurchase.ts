@@ -1,0 +1,97 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import {
+  REMOVE_ADS_PRODUCT,
+  type PurchaseOutcome,
+  type Receipt,
+  type VerifyRequest,
+} from '@domain/purchases/receipt';
+import { HOUR } from '@domain/time';
+import { digestId, type DeviceCaller } from '../shared/callers';
+import { spendAllowance, type RateLimit } from '../shared/rateLimit';
+import { SettingError } from '../shared/settings';
+import { changePurchase, purchasesOf, receiptOf, type Purchase } from './ledger';
+import { StoreError, type ReceiptVerifier, type StoreAnswer } from './verifier';
+
+const PER_DEVICE: RateLimit = { name: 'purchaseDevice', max: 30, windowMs: HOUR };
+const PER_ADDRESS: RateLimit = { name: 'purchaseAddress', max: 300, windowMs: HOUR };
+
+interface PurchaseDeps {
+  db: Firestore;
+  verifiers: ReadonlyMap<string, ReceiptVerifier>;
+}
+
+async function askStore(
+  { verifiers }: PurchaseDeps,
+  { store, token }: Receipt,
+): Promise<StoreAnswer> {
+  try {
+    return (await verifiers.get(store)?.(token)) ?? { verdict: 'invalid' };
+  } catch (error) {
+    const known = error instanceof SettingError || error instanceof StoreError;
+    logger.error('receipt not checked', {
+      store,
+      reason: known ? error.message : (error as Error).name,
+    });
+    throw new HttpsError(
+      error instanceof SettingError ? 'failed-precondition' : 'unavailable',
+      'The receipt could not be checked.',
+    );
+  }
+}
+
+async function checkReceipt(
+  deps: PurchaseDeps,
+  buyer: DeviceCaller,
+  receipt: Receipt,
+  takeOver: boolean,
+  now: Date,
+): Promise<PurchaseOutcome> {
+  const answer = await askStore(deps, receipt);
+  if (!('key' in answer)) return answer.verdict;
+
+  const id = digestId(`${receipt.store} ${answer.key}`);
+  if (answer.verdict === 'refunded') {
+    await changePurchase(deps.db, id, () => null);
+    return 'refunded';
+  }
+  const holder = await changePurchase(deps.db, id, (current) => ({
+    userId: takeOver ? (buyer.uid ?? current) : (current ?? buyer.uid),
+    deviceId: buyer.deviceId,
+    productId: REMOVE_ADS_PRODUCT,
+    store: receipt.store,
+    receipt: receipt.token,
+    verifiedAt: now.toISOString(),
+  }));
+  return buyer.uid === null || holder === buyer.uid ? 'owned' : 'otherAccount';
+}
+
+/** Asks the stores again about each purchase that an account holds. */
+async function recheckAccount(deps: PurchaseDeps, uid: string): Promise<PurchaseOutcome> {
+  const { docs } = await purchasesOf(deps.db, uid).get();
+  const standing = await Promise.all(
+    docs.map(async (purchase) => {
+      const { verdict } = await askStore(deps, receiptOf(purchase.data() as Purchase));
+      if (verdict !== 'owned') await changePurchase(deps.db, purchase.id, () => null);
+      return verdict === 'owned';
+    }),
+  );
+  if (docs.length === 0) return 'none';
+  return standing.includes(true) ? 'owned' : 'refunded';
+}
+
+export async function verifyPurchase(
+  deps: PurchaseDeps,
+  buyer: DeviceCaller,
+  { receipt, takeOver }: VerifyRequest,
+  now: Date,
+): Promise<PurchaseOutcome> {
+  await spendAllowance(deps.db, PER_ADDRESS, buyer.address, now);
+  await spendAllowance(deps.db, PER_DEVICE, buyer.deviceId, now);
+
+  const outcome = receipt ? await checkReceipt(deps, buyer, receipt, takeOver, now) : 'none';
+  if (buyer.uid === null || outcome === 'owned' || outcome === 'pending') return outcome;
+  const standing = await recheckAccount(deps, buyer.uid);
+  return standing === 'none' ? outcome : standing;
+}

@@ -1,0 +1,27 @@
+export const purchaseStrings = {
+  advertisement: 'Advertisement',
+  reportAd: 'Report this ad',
+  pitch: 'Just the news',
+  pitchHint:
+    'Pay once and the banners are gone for good. Your app store shows the price before you confirm.',
+  once: 'One purchase, no subscription',
+  everywhere: 'Sign in to use it on all your devices',
+  supports: 'Helps keep Hashmark running',
+  buy: 'Buy',
+  restore: 'Restore purchase',
+  removed: 'Ads are removed',
+  removedHint: 'Thank you for supporting Hashmark.',
+  unavailable: 'Purchases aren’t available in this version',
+  results: {
+    owned: 'Your purchase is confirmed.',
+    pending: 'Your payment is pending. Ads will go as soon as the store confirms it.',
+    unverified: 'Your purchase is safe. We’ll confirm it as soon as we can reach the store.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    failed: 'The store couldn’t complete the purchase. Please try again.',
+    unchecked: 'We couldn’t reach the store to check. Please try again.',
+    none: 'The store has no purchase to restore.',
+    refunded: 'This purchase was refunded, so ads are back.',
+    invalid: 'The store doesn’t recognize this purchase.',
+    otherAccount: 'This purchase is on another account. Restore it to move it here.',
+  },
+};
