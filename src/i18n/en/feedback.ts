@@ -1,0 +1,25 @@
+import { MAX_FEEDBACK_LENGTH } from '@domain/feedback';
+
+export const feedbackStrings = {
+  intro: 'Found a fault, or missing an outlet? Tell the people who make Hashmark.',
+  adIntro: 'Tell us which ad you saw and what was wrong with it.',
+  text: 'Your feedback',
+  length: (length: number): string => `${length} of ${MAX_FEEDBACK_LENGTH}`,
+  badText: `Write between 1 and ${MAX_FEEDBACK_LENGTH} characters.`,
+  contact: 'Reply contact (optional)',
+  contactHint: 'An e-mail address or a phone number, if you’d like an answer.',
+  attach: 'Add a screenshot',
+  attachFailed: 'Couldn’t attach that picture.',
+  screenshot: 'Attached screenshot',
+  screenshotMissing: 'The screenshot can’t be shown on this device.',
+  detach: 'Remove screenshot',
+  version: (version: string): string => `App version ${version}`,
+  send: 'Send',
+  sent: 'Thanks! Your feedback was sent.',
+  failed: 'Couldn’t send it. Your text is kept, so try again when you’re connected.',
+  tooMany: 'That’s a lot of feedback at once. Your text is kept; try again in an hour.',
+  inboxEmpty: 'No feedback yet',
+  inboxEmptyHint: 'What fans send from More appears here, newest first.',
+  anonymous: 'No contact given',
+  notMailed: 'Not mailed yet',
+};
