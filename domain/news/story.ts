@@ -39,3 +39,7 @@ export function storyOf(cluster: Cluster, { blockedSourceIds, mutes }: StoryFilt
 export function isWanted(arrival: Arrival, { blockedSourceIds, mutes }: StoryFilter): boolean {
   return arrival.sourceIds.some((id) => !blockedSourceIds.has(id)) && !isMuted(arrival, mutes);
 }
+
+export function storiesOf(clusters: readonly Cluster[], filter: StoryFilter): Story[] {
+  return clusters.flatMap((cluster) => storyOf(cluster, filter) ?? []);
+}
