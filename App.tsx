@@ -3,22 +3,24 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { MarkLoader } from '@/components/MarkLoader';
 import { PushBanner } from '@/components/push/PushBanner';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { ToastLayer } from '@/components/ToastLayer';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { provideServices, type AppServices } from '@/platform/appServices';
-import { startStores } from '@/store/startStores';
+import { startStores, useStoresReady } from '@/store/startStores';
 import { ColorsContext, darkColors, lightColors } from '@/theme';
 
 function App(): ReactNode {
   const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  const ready = useStoresReady();
   return (
     <ColorsContext value={colors}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ScreenBoundary>
-            <AppNavigator />
+            {ready ? <AppNavigator /> : <MarkLoader />}
             <PushBanner />
             <ToastLayer />
             <ConfirmDialog />
@@ -32,6 +34,6 @@ function App(): ReactNode {
 /** Starts the app on the services that its entry point hands in. */
 export function createApp(services: AppServices): ComponentType {
   provideServices(services);
-  startStores();
+  void startStores();
   return App;
 }

@@ -1,6 +1,7 @@
 import {
   createNavigatorFactory,
   StackRouter,
+  useIsFocused,
   useNavigationBuilder,
   type NavigationAction,
   type ParamListBase,
@@ -20,7 +21,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, themedStyles, useLayout } from '@/theme';
-import { BesideListContext, OpenClusterContext } from './paneContexts';
+import { BesideListContext, OpenClusterContext, ShownListContext } from './paneContexts';
 
 type StackState = StackNavigationState<ParamListBase>;
 
@@ -53,6 +54,7 @@ type PaneNavigatorProps = NativeStackNavigatorProps & {
 function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps): ReactNode {
   const styles = useStyles();
   const layout = useLayout();
+  const tabShown = useIsFocused();
   const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
     StackState,
     StackRouterOptions,
@@ -79,7 +81,11 @@ function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps):
   return render(
     <View style={styles.panes}>
       <View style={split ? [styles.list, styles[layout]] : styles.fill}>
-        <OpenClusterContext value={opened?.clusterId}>{stackOf(listRoutes)}</OpenClusterContext>
+        <OpenClusterContext value={opened?.clusterId}>
+          <ShownListContext value={split && tabShown ? listRoutes.at(-1)?.key : undefined}>
+            {stackOf(listRoutes)}
+          </ShownListContext>
+        </OpenClusterContext>
       </View>
       {split && (
         <View style={styles.fill}>

@@ -16,8 +16,8 @@ export function openSignIn(): void {
 }
 
 /** Opens a story above the Feed, wherever the fan is, and also while the app is starting. */
-export function openArticle(clusterId: string): void {
-  const article = { screen: 'Article', initial: false, params: { clusterId } } as const;
+export function openArticle(clusterId: string, articleId?: string): void {
+  const article = { screen: 'Article', initial: false, params: { clusterId, articleId } } as const;
   whenReady(() =>
     rootNavigation.navigate('Tabs', { screen: 'FeedTab', params: article }, { pop: true }),
   );

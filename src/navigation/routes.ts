@@ -28,6 +28,10 @@ export type ScreenParams = {
 };
 
 export type ScreenName = keyof ScreenParams;
+/** The screens that open without being told what to show. */
+export type PlainScreenName = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never;
+}[ScreenName];
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
 
 export type TabName = 'FeedTab' | 'MyFeedTab' | 'ScoresTab' | 'VideosTab' | 'MoreTab';

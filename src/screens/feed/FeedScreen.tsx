@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
-import { screenTitles } from '@/i18n/en/navigation';
+import { LatestStories } from '@/components/feed/LatestStories';
+import { TopStories } from '@/components/feed/TopStories';
+import { MastheadScreen } from '@/components/MastheadScreen';
+import { useFeedViewStore } from '@/store/feedViewStore';
 
 export function FeedScreen(): ReactNode {
-  return <Screen title={screenTitles.Feed}>{null}</Screen>;
+  const order = useFeedViewStore((state) => state.order);
+  return <MastheadScreen>{order === 'latest' ? <LatestStories /> : <TopStories />}</MastheadScreen>;
 }

@@ -1,0 +1,57 @@
+import { counted } from './common';
+
+export const feedStrings = {
+  tagline: 'Every outlet, each story once',
+  order: 'Order of stories',
+  latest: 'Latest',
+  top: 'Top',
+  refresh: 'Refresh',
+  collapse: 'Collapsed mode',
+  empty: 'No stories yet, pull to refresh.',
+  allHidden: 'Every story here is hidden',
+  allHiddenHint: 'Unblock a source or unmute a word in More to see them.',
+  loadFailed: 'Couldn’t load stories',
+  loadFailedHint: 'Check your connection. They’ll load as soon as it’s back.',
+  loadOlder: 'Load older stories',
+  olderNeedConnection: 'More stories will load when you’re back online.',
+  end: 'That’s every story',
+  newStories: (count: number): string => counted(count, 'new story', 'new stories'),
+  lastVisit: 'Your last visit ended here',
+
+  myFeedEmpty: 'Follow topics to build your feed',
+  myFeedEmptyHint: 'Pick the players and subjects you care about, and their stories gather here.',
+  myFeedTagline: 'Your players and subjects',
+  following: (count: number): string => `Following ${counted(count, 'topic')}`,
+  openTopics: 'Open Topics',
+  inTheNews: 'In the news now',
+  myFeedQuiet: 'Nothing on your topics yet',
+  myFeedQuietHint: 'Their stories will appear as soon as an outlet covers them.',
+
+  topEmpty: 'No top stories right now',
+  topEmptyHint: 'The most covered stories of the last two days gather here.',
+  showLatest: 'Show the latest',
+  storylineName: ({ kind, subject }: { kind: string; subject: string }): string =>
+    kind === 'game' ? `The ${subject} game` : subject || 'Top story',
+  coverage: (stories: number, sources: number): string =>
+    `${counted(stories, 'story', 'stories')} from ${counted(sources, 'source')}`,
+  timeline: 'Timeline',
+  timelineOf: (subject: string): string => `Timeline: ${subject}`,
+  storylineGone: 'This storyline has wound down',
+  storylineGoneHint: 'Its stories are still in the Feed, and Search finds them.',
+
+  search: 'Search',
+  searchLabel: 'Search headlines and topics',
+  searchPrompt: 'Find any story',
+  searchPromptHint: 'Search by a player, a subject or words from a headline.',
+  searchEmpty: (text: string): string => `No stories match “${text}”`,
+  searchEmptyHint: 'Try fewer or different words.',
+  searchOfflineHint: 'Offline, only the stories on this device are searched.',
+
+  follow: 'Follow',
+  followed: 'Following',
+  mute: 'Mute',
+  muted: 'Muted',
+  topicQuiet: 'No stories on this topic yet',
+  topicMuted: 'You’ve muted this topic',
+  topicMutedHint: 'Unmute it to see its stories again.',
+};
