@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
-import { memo, useContext, useState, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SavedStory } from '@domain/library/savedStory';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { Thumbnail } from '@/components/story/Thumbnail';
 import { cardStyle } from '@/components/Surface';
 import { SwipeRow } from '@/components/SwipeRow';
 import { TimeAgo } from '@/components/TimeAgo';
@@ -25,7 +25,6 @@ export const SavedCard = memo(function SavedCard({ story }: SavedCardProps): Rea
   const navigation = useNavigation();
   const isOpen = useContext(OpenClusterContext) === clusterId;
   const pictureUrl = useThumbnailUrl(story);
-  const [failedUrl, setFailedUrl] = useState<string>();
   const remove = (): void => removeSaved(clusterId);
   const swipe = {
     icon: 'trash',
@@ -37,13 +36,13 @@ export const SavedCard = memo(function SavedCard({ story }: SavedCardProps): Rea
   return (
     <View style={styles.slot}>
       <SwipeRow onLeft={swipe} onRight={swipe} rounded={radius.card}>
-        <View style={[styles.card, isOpen && styles.open]}>
+        <View role="article" style={[styles.card, isOpen && styles.open]}>
           <Touchable
             onPress={() => navigation.navigate('Article', { clusterId, articleId })}
             style={styles.story}
           >
             <AppText variant="detail" ink="muted" numberOfLines={1} style={styles.byline}>
-              <AppText variant="detailStrong" ink="brand">
+              <AppText variant="detailStrong" ink="muted">
                 {sourceName}
               </AppText>
               {' · '}
@@ -60,15 +59,7 @@ export const SavedCard = memo(function SavedCard({ story }: SavedCardProps): Rea
                   </AppText>
                 ) : null}
               </View>
-              {pictureUrl && pictureUrl !== failedUrl ? (
-                <Image
-                  source={pictureUrl}
-                  alt=""
-                  recyclingKey={clusterId}
-                  onError={() => setFailedUrl(pictureUrl)}
-                  style={styles.picture}
-                />
-              ) : null}
+              <Thumbnail url={pictureUrl} size={68} />
             </View>
           </Touchable>
           <IconButton
@@ -87,17 +78,10 @@ export const SavedCard = memo(function SavedCard({ story }: SavedCardProps): Rea
 const useStyles = themedStyles((colors) => ({
   slot: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: cardStyle(colors),
-  open: { backgroundColor: colors.brandTint },
-  story: { gap: spacing.sm, padding: spacing.lg, paddingTop: 14 },
+  open: { backgroundColor: colors.brandTint, boxShadow: `0 0 0 1.5px ${colors.brand}` },
+  story: { gap: 10, padding: spacing.lg, paddingTop: 14 },
   byline: { marginRight: sizes.target - spacing.sm },
   body: { flexDirection: 'row', gap: spacing.md },
   words: { flex: 1, gap: spacing.xs },
-  picture: {
-    width: 68,
-    height: 68,
-    marginTop: spacing.xs,
-    borderRadius: radius.field,
-    backgroundColor: colors.sunken,
-  },
   remove: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 }));

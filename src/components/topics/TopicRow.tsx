@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Topic } from '@domain/news/catalogue';
 import { AppText } from '@/components/AppText';
 import { InitialsDisc } from '@/components/InitialsDisc';
@@ -18,6 +18,9 @@ import { radius, sizes, spacing, themedStyles } from '@/theme';
 /** The width of each switch's column, which the heading above labels. */
 export const SWITCH_COLUMN = 52;
 
+/** On a narrower screen, or with larger text, the name needs the disc's room. */
+const MIN_WIDTH_FOR_DISC = 340;
+
 interface TopicRowProps {
   topic: Topic;
   first: boolean;
@@ -27,6 +30,7 @@ interface TopicRowProps {
 export const TopicRow = memo(function TopicRow({ topic, first, last }: TopicRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const follow = useFollowStore(({ follows }) => follows.get(topic.id));
   const canNotify = useNotificationsAvailable();
   const notificationsOn = useNotificationsOn();
@@ -38,11 +42,11 @@ export const TopicRow = memo(function TopicRow({ topic, first, last }: TopicRowP
   return (
     <View style={[styles.row, first && styles.first, last && styles.last]}>
       <Touchable
-        aria-label={topicStrings.storiesAbout(topic.name)}
+        accessibilityHint={topicStrings.opensStories}
         onPress={() => navigation.navigate('TopicStories', { topicId: topic.id })}
         style={styles.topic}
       >
-        <InitialsDisc name={topic.name} />
+        {width / fontScale >= MIN_WIDTH_FOR_DISC && <InitialsDisc name={topic.name} />}
         <View style={styles.words}>
           <AppText variant="strong">{topic.name}</AppText>
           {topic.retired && (

@@ -28,7 +28,7 @@ export const topicStrings = {
   notify: 'Notify',
   followTopic: (name: string): string => `Follow ${name}`,
   notifyTopic: (name: string): string => `Notify me about ${name}`,
-  storiesAbout: (name: string): string => `Stories about ${name}`,
+  opensStories: 'Opens its stories',
   retired: 'No longer covered',
   noMatch: (query: string): string => `No topics match “${query}”`,
   noMatchHint: 'Try part of a name, or a subject such as injuries.',
@@ -46,7 +46,7 @@ export const savedStrings = {
   remove: 'Remove',
   removeStory: (title: string): string => `Remove from Saved: ${title}`,
   empty: 'No saved stories yet',
-  emptyHint: 'Tap the bookmark on any story to keep it here, even offline.',
+  emptyHint: 'Press and hold any story, then tap Save. It stays here, even offline.',
   browse: 'Browse the Feed',
 };
 
@@ -71,7 +71,7 @@ export const blockStrings = {
 };
 
 export const muteStrings = {
-  effect: 'Muted stories stay out of every list and never send an alert.',
+  effect: 'Muted stories stay out of your feeds, searches and alerts.',
   sets: {
     betting: { label: 'Betting', detail: 'Odds, parlays, prop bets and sportsbook offers' },
   },

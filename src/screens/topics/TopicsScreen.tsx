@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Topic } from '@domain/news/catalogue';
 import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { PermissionNote } from '@/components/push/PermissionNote';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -12,7 +12,6 @@ import { topicStrings } from '@/i18n/en/library';
 import { screenTitles } from '@/i18n/en/navigation';
 import { useFollowStore } from '@/store/followStore';
 import { useNotificationsAvailable } from '@/store/notificationStore';
-import { spacing } from '@/theme';
 
 const FILTER_NAMES = ['following', 'player', 'subject'] as const;
 
@@ -49,7 +48,7 @@ export function TopicsScreen(): ReactNode {
   const header = (
     <>
       <SearchField label={topicStrings.search} value={query} onChange={setQuery} />
-      <View style={styles.filters}>
+      <ChipRow>
         {FILTER_NAMES.map((name) => (
           <Chip
             key={name}
@@ -58,7 +57,7 @@ export function TopicsScreen(): ReactNode {
             onPress={() => setFilter(filter?.name === name ? undefined : filterNamed(name))}
           />
         ))}
-      </View>
+      </ChipRow>
       {canNotify && <PermissionNote />}
     </>
   );
@@ -82,7 +81,3 @@ export function TopicsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});
