@@ -6,9 +6,10 @@ import { SimilarityIndex } from './similarity';
 import type { HeadlineCluster } from './types';
 
 export const CLUSTER_WINDOW = 48 * HOUR;
-/** Yesterday's injury report is not today's. */
+/** Yesterday's injury report is not today's, and a day-old echo has become a story of its own. */
 const DAILY_WINDOW = 12 * HOUR;
-/** A vague title is taken for the same news only while that news is fresh. */
+/** A vague title is taken for a piece of news only while that is fresh. */
+
 const HINT_WINDOW = 2 * HOUR;
 
 /** These two bound the work for one title, however many share its fact. */
@@ -33,11 +34,14 @@ function isWithin(window: number, cluster: OpenCluster, { time }: Reading): bool
   return Math.abs(time - cluster.startedAt) <= window;
 }
 
-function admits({ witnesses, report }: OpenCluster, reading: Reading): boolean {
-  return (
-    !(report && gistsContradict(report, reading)) &&
-    !witnesses.some((witness) => gistsContradict(witness, reading))
-  );
+function factWindow({ witnesses, report }: OpenCluster, { gist }: Reading): number {
+  // A trade that nobody else has reported in half a day was a misread rumour.
+  const isUnconfirmed = witnesses.length === 1 && report?.gist?.move === 'trade';
+  return isUnconfirmed || gist?.echo || gist?.daily ? DAILY_WINDOW : CLUSTER_WINDOW;
+}
+
+function admits({ witnesses: [lead], report }: OpenCluster, reading: Reading): boolean {
+  return ![lead, report].some((witness) => witness && gistsContradict(witness, reading));
 }
 
 class OpenClusters {
@@ -52,11 +56,13 @@ class OpenClusters {
     const { gist, words } = reading;
     if (cluster.witnesses.length === 0) this.byWords.add(words, cluster);
     if (cluster.witnesses.length < MAX_WITNESSES) cluster.witnesses.push(reading);
-    if (gist?.fact && !cluster.report) {
+    // News must not be buried under a title that did not report it.
+    if (!gist || gist.echo || cluster.witnesses[0]?.gist?.echo !== false) return;
+    if (gist.fact && !cluster.report) {
       cluster.report = reading;
       this.file(cluster, gist.fact);
     }
-    for (const hint of gist?.hints ?? []) this.file(cluster, hint);
+    for (const hint of gist.hints) this.file(cluster, hint);
   }
 
   find(reading: Reading): OpenCluster | undefined {
@@ -66,11 +72,11 @@ class OpenClusters {
   }
 
   private withSameFact(reading: Reading): OpenCluster | undefined {
-    const { fact, daily } = reading.gist ?? {};
+    const fact = reading.gist?.fact;
     if (!fact) return undefined;
-    const window = daily ? DAILY_WINDOW : CLUSTER_WINDOW;
     return this.filedUnder(fact).find(
-      (cluster) => isWithin(window, cluster, reading) && admits(cluster, reading),
+      (cluster) =>
+        isWithin(factWindow(cluster, reading), cluster, reading) && admits(cluster, reading),
     );
   }
 
@@ -85,15 +91,10 @@ class OpenClusters {
   }
 
   private withSameHint(reading: Reading): OpenCluster | undefined {
-    const { fact, hints = [] } = reading.gist ?? {};
+    const { hints = [] } = reading.gist ?? {};
     return hints
       .flatMap((hint) => this.filedUnder(hint))
-      .find(
-        (cluster) =>
-          !(fact && cluster.report) &&
-          isWithin(HINT_WINDOW, cluster, reading) &&
-          admits(cluster, reading),
-      );
+      .find((cluster) => isWithin(HINT_WINDOW, cluster, reading) && admits(cluster, reading));
   }
 
   private file(cluster: OpenCluster, key: string): void {

@@ -21,11 +21,13 @@ export interface Grouper {
 /** Groups the articles of one poll. Storylines reuse the titles that clustering has just read. */
 export function createGrouper(context: GroupingContext): Grouper {
   let lastRead = new Map<string, Reading>();
+  let ourTeam: string | undefined;
 
   function read(headlines: readonly Headline[]): Reading[] {
-    const readings = readHeadlines(headlines, context);
-    lastRead = new Map(readings.map((reading) => [reading.headline.id, reading]));
-    return readings;
+    const result = readHeadlines(headlines, context);
+    lastRead = new Map(result.readings.map((reading) => [reading.headline.id, reading]));
+    ourTeam = result.ourTeam;
+    return result.readings;
   }
 
   return {
@@ -39,7 +41,7 @@ export function createGrouper(context: GroupingContext): Grouper {
       const headlines = clusters.flatMap(({ articles }) => articles);
       if (headlines.some(({ id, title }) => lastRead.get(id)?.headline.title !== title))
         read(headlines);
-      return findStorylines(clusters, lastRead);
+      return findStorylines(clusters, lastRead, ourTeam);
     },
   };
 }

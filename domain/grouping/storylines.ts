@@ -1,14 +1,16 @@
 import { newestFirst } from '../news/cluster';
 import { HOUR } from '../time';
 import type { Reading } from './reading/titles';
-import { type Subject, subjectsOf } from './subjects';
+import { cuesIn, cuesLeftBy, type Subject, type Subjects, subjectsOf } from './subjects';
 import type { HeadlineCluster, StorylineOf } from './types';
-import { WordTrails } from './wordTrails';
+import { hasText } from './reading/terms';
 
 /** A storyline ends when nothing has joined it for this long. */
-const STORYLINE_WINDOW = 48 * HOUR;
+export const STORYLINE_WINDOW = 48 * HOUR;
+/** How long after a report "the trade" or "the win" still means that one. */
+const CUE_WINDOW = 20 * HOUR;
 
-interface OpenStoryline<C> extends StorylineOf<C> {
+interface OpenStoryline<C> extends Omit<StorylineOf<C>, 'id'> {
   lastAt: number;
   /** Whether something happened to its subject, who is otherwise only being written about. */
   hasNews: boolean;
@@ -17,66 +19,98 @@ interface OpenStoryline<C> extends StorylineOf<C> {
 class OpenStorylines<C extends HeadlineCluster> {
   readonly all: OpenStoryline<C>[] = [];
   private readonly bySubject = new Map<string, OpenStoryline<C>>();
-  private readonly trails = new WordTrails<OpenStoryline<C>>();
+  private readonly byCue = new Map<string, { storyline: OpenStoryline<C>; leftAt: number }>();
+  /** When the cluster being placed started. */
+  private now = 0;
+
+  constructor(private readonly ourTeam: string | undefined) {}
 
   place(cluster: C, reading: Reading): void {
-    const time = Date.parse(cluster.startedAt);
-    const { main, named } = subjectsOf(reading);
-    const firstPerson = named.find(({ kind }) => kind === 'person');
-    const storyline =
-      (main && this.about(main, cluster, time)) ??
-      this.biggestWithNews(named, time) ??
-      this.trails.follow(reading) ??
-      (firstPerson && this.about(firstPerson, cluster, time)) ??
-      this.open(cluster, 'story', '');
-
+    this.now = Date.parse(cluster.startedAt);
+    const subjects = subjectsOf(reading, this.ourTeam);
+    const storyline = subjects.reported
+      ? this.forReport(subjects.reported, subjects, reading)
+      : this.forOther(subjects, reading);
     storyline.clusters.push(cluster);
-    storyline.lastAt = time;
-    storyline.hasNews ||= main !== undefined;
-    this.trails.record(reading, storyline.hasNews ? storyline : undefined);
+    storyline.lastAt = this.now;
   }
 
-  private live({ key }: Subject, time: number): OpenStoryline<C> | undefined {
-    const storyline = this.bySubject.get(key);
-    return storyline && time - storyline.lastAt <= STORYLINE_WINDOW ? storyline : undefined;
+  private forReport(subject: Subject, { people }: Subjects, reading: Reading): OpenStoryline<C> {
+    // A man who replaces another, or is part of his trade, belongs to the other's story.
+    const isSequel =
+      subject.kind === 'person' &&
+      !this.live(subject) &&
+      hasText(reading.terms, 'replace', 'replacement', 'part');
+    const storyline = (isSequel ? this.firstWithNews(people) : undefined) ?? this.about(subject);
+    this.bySubject.set(subject.key, storyline);
+    storyline.hasNews = true;
+    for (const cue of cuesLeftBy(reading, this.ourTeam))
+      this.byCue.set(cue, { storyline, leftAt: this.now });
+    return storyline;
   }
 
-  private biggestWithNews(named: Subject[], time: number): OpenStoryline<C> | undefined {
-    return named
-      .flatMap((subject) => this.live(subject, time) ?? [])
-      .filter(({ hasNews }) => hasNews)
-      .sort((a, b) => b.clusters.length - a.clusters.length)[0];
+  private forOther(
+    { discussed, people, game, coversGame }: Subjects,
+    reading: Reading,
+  ): OpenStoryline<C> {
+    const [firstPerson] = people;
+    return (
+      this.firstWithNews(people) ??
+      (game && coversGame ? this.about(game) : undefined) ??
+      (discussed && this.about(discussed)) ??
+      (game && this.live(game)) ??
+      this.cuedBy(reading) ??
+      (firstPerson && this.about(firstPerson)) ??
+      this.open('story', '')
+    );
   }
 
-  private about(subject: Subject, cluster: C, time: number): OpenStoryline<C> {
-    const storyline = this.live(subject, time) ?? this.open(cluster, subject.kind, subject.name);
+  private live({ key, earlierKey = key }: Subject): OpenStoryline<C> | undefined {
+    const storyline = this.bySubject.get(key) ?? this.bySubject.get(earlierKey);
+    return storyline && this.now - storyline.lastAt <= STORYLINE_WINDOW ? storyline : undefined;
+  }
+
+  private firstWithNews(people: Subject[]): OpenStoryline<C> | undefined {
+    return people.map((person) => this.live(person)).find((storyline) => storyline?.hasNews);
+  }
+
+  private cuedBy(reading: Reading): OpenStoryline<C> | undefined {
+    return cuesIn(reading, this.ourTeam)
+      .map((cue) => this.byCue.get(cue))
+      .find((left) => left && this.now - left.leftAt <= CUE_WINDOW)?.storyline;
+  }
+
+  private about(subject: Subject): OpenStoryline<C> {
+    const storyline = this.live(subject) ?? this.open(subject.kind, subject.name);
+    if (subject.name.endsWith(storyline.subject)) storyline.subject = subject.name;
     this.bySubject.set(subject.key, storyline);
     return storyline;
   }
 
-  private open({ id }: C, kind: OpenStoryline<C>['kind'], subject: string): OpenStoryline<C> {
-    const storyline = { id, kind, subject, clusters: [], lastAt: 0, hasNews: false };
+  private open(kind: OpenStoryline<C>['kind'], subject: string): OpenStoryline<C> {
+    const storyline = { kind, subject, clusters: [], lastAt: this.now, hasNews: false };
     this.all.push(storyline);
     return storyline;
   }
 }
 
 /**
- * Puts each cluster in one storyline, earliest first, by the title that speaks for it. A storyline
- * takes the id of its first cluster.
+ * Puts each cluster in one storyline, earliest first, by its clearest title. A storyline takes the
+ * id of its first cluster.
  */
 export function findStorylines<C extends HeadlineCluster>(
   clusters: readonly C[],
   readings: ReadonlyMap<string, Reading>,
+  ourTeam: string | undefined,
 ): StorylineOf<C>[] {
-  const storylines = new OpenStorylines<C>();
+  const storylines = new OpenStorylines<C>(ourTeam);
   for (const cluster of [...clusters].sort(newestFirst).reverse()) {
     const own = cluster.articles.flatMap(({ id }) => readings.get(id) ?? []);
     const clearest = own.find(({ gist }) => gist?.fact) ?? own[0];
     if (clearest) storylines.place(cluster, clearest);
   }
-  return storylines.all.map(({ id, kind, subject, clusters: members }) => ({
-    id,
+  return storylines.all.map(({ kind, subject, clusters: members }) => ({
+    id: members[0]?.id ?? '',
     kind,
     subject,
     clusters: members.reverse(),

@@ -1,52 +1,117 @@
+import { RESULT } from './reading/gameGist';
 import { personKey } from './reading/people';
-import { hasRole, hasText, type Person, type Term } from './reading/terms';
+import { hasRole, hasText, type Person, type Term, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
+import { GAME_WORDS, PLAY_WORDS } from './vocabulary/games';
+import { RARE_MOVES } from './vocabulary/moves';
 
 /** What a storyline can be about. */
 export interface Subject {
   kind: 'person' | 'game';
   key: string;
+  /** The key that a person had while only the surname was known. */
+  earlierKey?: string;
   name: string;
 }
 
-interface Subjects {
-  /** The game that a title covers, or the person whom it has news of. */
-  main: Subject | undefined;
-  named: Subject[];
+export interface Subjects {
+  /** The game that it is a regular piece on, or the person whose move it reports. */
+  reported?: Subject;
+  /** The person whose move it speaks of: "could sign Okonde", "after the Okonde trade". */
+  discussed?: Subject;
+  people: Subject[];
+  /** The one other team that it names, and whether it does so as our opponent. */
+  game?: Subject;
+  coversGame: boolean;
 }
 
-const GAME_WORDS = ['vs', 'against', 'game', 'loss', 'win', 'week'];
-/** Who plays on Sunday is part of the game's story. */
-const AVAILABILITY = ['ruled out', 'questionable', 'misses practice'];
+const PLAYED = 'played';
 
 function personSubject(person: Person): Subject {
-  return { kind: 'person', key: personKey(person), name: person.name };
+  return {
+    kind: 'person',
+    key: personKey(person),
+    earlierKey: personKey({ ...person, given: '' }),
+    name: person.name,
+  };
 }
 
-/** The player of "the Okonde trade" or "could sign WR Okonde". */
 function personBesideMove(terms: readonly Term[]): Person | undefined {
   const isMove = (term: Term | undefined): boolean =>
     term?.role === 'move' || term?.text === 'extension';
   const core = terms.filter(
-    ({ role }) => !['filler', 'description', 'position', 'team'].includes(role),
+    (term) =>
+      !hasRole([term], 'filler', 'description', 'position', 'team') && term.facet !== 'body',
   );
   return core.find(({ person }, at) => person && (isMove(core[at - 1]) || isMove(core[at + 1])))
     ?.person;
 }
 
-export function subjectsOf({ terms, gist, otherTeams }: Reading): Subjects {
-  const [opponent] = otherTeams;
-  const game: Subject | undefined =
-    opponent && otherTeams.length === 1 && !hasText(terms, 'trade', 'power rankings')
-      ? { kind: 'game', key: opponent, name: opponent }
-      : undefined;
-  const named = terms.flatMap(({ person }) => (person ? personSubject(person) : []));
-  if (game) named.push(game);
+/** In order, but "Farraday on Okonde" is about Okonde. */
+function peopleOf(terms: readonly Term[]): Person[] {
+  const people = terms.flatMap(({ person }) => person ?? []);
+  const [first, second] = terms.filter(({ person }) => person).map((term) => terms.indexOf(term));
+  const between = second === undefined ? [] : terms.slice(first, second);
+  return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
+}
 
-  if (game && gist?.fact && !gist.person) return { main: game, named };
-  const coversGame = game && (hasText(terms, ...GAME_WORDS) || hasRole(terms, 'piece', 'feature'));
-  const person = gist?.person ?? personBesideMove(terms);
-  if (person && !(coversGame && AVAILABILITY.includes(gist?.move ?? '')))
-    return { main: personSubject(person), named };
-  return { main: coversGame ? game : undefined, named };
+export function subjectsOf({ terms, gist }: Reading, ourTeam: string | undefined): Subjects {
+  const [opponent, ...others] = textsOf(terms, 'team').filter((team) => team !== ourTeam);
+  const isOpponent =
+    opponent && others.length === 0 && !hasText(terms, 'trade', 'deadline', 'power rankings');
+  const game: Subject | undefined = isOpponent
+    ? { kind: 'game', key: opponent, name: opponent }
+    : undefined;
+  const person = gist?.person ?? (hasRole(terms, 'person') ? personBesideMove(terms) : undefined);
+  const discussed = person && personSubject(person);
+
+  return {
+    reported: gist?.fact ? (gist.person ? discussed : game) : undefined,
+    discussed,
+    people: peopleOf(terms).map(personSubject),
+    game,
+    coversGame:
+      hasText(terms, ...GAME_WORDS) ||
+      hasRole(terms, 'piece', 'feature') ||
+      terms.some(({ role, word }) => role === 'team' && word.gap === 'hyphen'),
+  };
+}
+
+function weeksIn(terms: readonly Term[]): string[] {
+  return terms.filter(({ facet }) => facet === 'week').map(({ text }) => `week ${text}`);
+}
+
+/** What a report leaves for later titles to find its storyline by, though they name nobody. */
+export function cuesLeftBy({ terms, gist }: Reading, ourTeam: string | undefined): string[] {
+  if (hasRole(terms, 'team') && !hasText(terms, ourTeam ?? '')) return [];
+  if (!gist?.move) {
+    const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
+    return [...weeksIn(terms), ...(isPlayed ? [PLAYED] : [])];
+  }
+  const partners =
+    gist.move === 'trade' ? textsOf(terms, 'team').filter((team) => team !== ourTeam) : [];
+  const position = gist.person?.position;
+  return [
+    ...partners,
+    ...(RARE_MOVES.includes(gist.move) ? [gist.move] : []),
+    ...(position ? [position] : []),
+  ];
+}
+
+/** The cues that a title has, the most telling first. */
+export function cuesIn({ terms }: Reading, ourTeam: string | undefined): string[] {
+  if (
+    hasRole(terms, 'speculation') ||
+    hasText(terms, 'power rankings', 'playoff picture', 'fantasy')
+  )
+    return [];
+  const otherTeams = textsOf(terms, 'team').filter((team) => team !== ourTeam);
+  const ofPerson = hasRole(terms, 'person')
+    ? []
+    : [...textsOf(terms, 'move'), ...textsOf(terms, 'position')];
+  const isOurs = otherTeams.length === 0 && hasRole(terms, 'team', 'person');
+  const ofGame = isOurs
+    ? [...weeksIn(terms), ...(hasText(terms, ...PLAY_WORDS) ? [PLAYED] : [])]
+    : [];
+  return [...otherTeams, ...ofGame, ...ofPerson];
 }

@@ -1,59 +1,96 @@
+import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
+import { PREPOSITIONS, statementAt } from './statement';
 import { hasRole, hasText, type Term, textsOf } from './terms';
 
-const RESULT = 'recap';
+export const RESULT = 'recap';
+/** Live pages list the channel, the odds and all the rest in their titles. */
+const LIVE = 'live updates';
+/** These may come before a game too, so they tell its result only beside a win or a loss. */
+const LOOSE_RECAPS = wordSet('thoughts, observations, grade*, report');
+const NOT_OF_RESULT = ['preview', 'ahead of', 'before', 'practice', 'contract', 'add'];
 /** With a player named, these are about the player and not the game. */
 const WHOLE_GAME_PIECES = ['highlights', 'odds'];
 
-/** Whether a verb such as "beat" stands between two teams, as a fact. */
-function statesResult(terms: readonly Term[]): boolean {
-  return terms.some(({ role, word }, at) => {
-    if (role !== 'result' || word.clause.question || word.quoted) return false;
-    const before = terms.slice(0, at).filter((term) => term.word.clause === word.clause);
-    const actor = before.findLast((term) => term.role !== 'plain' && term.role !== 'description');
-    const byTeam =
-      word.gap === 'comma'
-        ? hasRole(before, 'team')
-        : actor?.role === 'team' && !actor.word.spelling.possessive;
-    return (
-      byTeam &&
-      hasRole(terms.slice(at + 1, at + 5), 'team') &&
-      !hasRole(before, 'hedge', 'commentary') &&
-      !hasText(before, 'will', 'after', 'before')
-    );
-  });
+/** Whether the verb tells, as a fact, that one team beat or lost to another. */
+function statesResult(terms: readonly Term[], verb: Term): boolean {
+  if (verb.word.clause.question || verb.word.quoted) return false;
+  const { preamble, before, after } = statementAt(terms, verb);
+  const actor = before.findLast(({ role }) => role !== 'plain' && role !== 'description');
+  const isByTeam =
+    verb.word.gap === 'comma'
+      ? hasRole(before, 'team')
+      : actor?.role === 'team' && !actor.word.spelling.possessive;
+  const opponent = after.find(
+    ({ role }) => role === 'team' || role === 'person' || role === 'position',
+  );
+  return (
+    isByTeam &&
+    opponent?.role === 'team' &&
+    !hasRole([...preamble, ...before], 'hedge', 'commentary') &&
+    !hasText(before, 'will', 'after', 'before') &&
+    // In "notes from Herons win over Bisons" it is a noun.
+    !(verb.text === 'win' && hasText(before, ...PREPOSITIONS))
+  );
+}
+
+/** "27-20", or "Herons 27, Bisons 20". */
+function givesScore(terms: readonly Term[]): boolean {
+  const points = terms.filter(
+    ({ role, facet, word }, at) =>
+      role === 'number' && !facet && word.gap === 'space' && terms[at - 1]?.role === 'team',
+  );
+  return points.length === 2 || terms.some(({ facet }) => facet === 'score');
 }
 
 function resultGist(terms: readonly Term[], game: string | undefined): Gist | undefined {
-  const hasScore = terms.some(({ facet }) => facet === 'score');
+  const report = { fact: game && `${RESULT} ${game}`, hints: [RESULT], echo: false };
+  const hasScore = givesScore(terms);
   const hasOutcome = hasScore || hasText(terms, 'win', 'loss');
-  const isAside =
-    hasRole(terms, 'move', 'hedge', 'commentary') ||
-    hasText(terms, 'ahead of', 'before', 'practic');
-  const isRecap = hasText(terms, RESULT) && !isAside;
-  const isGeneral = hasOutcome && !isAside && !hasRole(terms, 'person') && !hasText(terms, 'after');
+  if (game && terms.some((term) => term.role === 'result' && statesResult(terms, term)))
+    return report;
+  if (hasRole(terms, 'hedge', 'commentary') || hasText(terms, ...NOT_OF_RESULT)) return undefined;
+  if (hasRole(terms, 'move'))
+    return game && hasScore && !hasText(terms, 'after') ? report : undefined;
 
-  if (game && (statesResult(terms) || isRecap || (isGeneral && hasScore))) {
-    return { fact: `${RESULT} ${game}`, hints: [RESULT] };
-  }
-  return (game ? isGeneral : isRecap && hasOutcome) ? { hints: [RESULT] } : undefined;
+  const recap = terms.find(({ text }) => text === RESULT)?.word.spelling.folded;
+  if (recap) return { ...report, echo: !game || (!hasOutcome && LOOSE_RECAPS.has(recap)) };
+  if (!game || !hasOutcome || hasText(terms, 'after') || terms.some(({ word }) => word.quoted))
+    return undefined;
+  if (!hasRole(terms, 'person') && hasScore) return report;
+  return hasScore || !hasRole(terms, 'person') ? { hints: [RESULT], echo: true } : undefined;
 }
 
 /** The game and the kind of piece that a title is, if it is one that every outlet publishes. */
 export function gameGist(terms: readonly Term[], ourTeam: string | undefined): Gist | undefined {
-  if (hasRole(terms, 'feature', 'speculation')) return undefined;
+  // A preview that gives predictions, or the channel, counts as that.
+  if (
+    terms.some(
+      ({ role, text }) => role === 'speculation' || (role === 'feature' && text !== 'preview'),
+    )
+  )
+    return undefined;
   const teams = textsOf(terms, 'team');
-  if (ourTeam && teams.length === 1 && teams[0] !== ourTeam) teams.push(ourTeam);
+  if (
+    ourTeam &&
+    teams.length === 1 &&
+    teams[0] !== ourTeam &&
+    hasText(terms, 'vs', 'against', 'win', 'loss')
+  )
+    teams.push(ourTeam);
   if (teams.length > 2) return undefined;
   const game = teams.length === 2 ? teams.sort().join(' ') : undefined;
 
   const pieces = textsOf(terms, 'piece').filter((piece) => piece !== RESULT);
-  const [piece] = pieces;
-  const result = pieces.every((text) => text === 'highlights')
-    ? resultGist(terms, game)
-    : undefined;
-  if (result || !piece || !game) return result;
+  const piece = pieces.includes(LIVE)
+    ? LIVE
+    : (pieces.find((text) => text !== 'odds') ?? pieces[0]);
+  if (!piece) return resultGist(terms, game);
   if (hasText(terms, 'trade', 'the draft')) return undefined;
-  if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person')) return undefined;
-  return { fact: `${piece} ${game}`, daily: piece === 'injury report', hints: [] };
+  if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person', 'commentary')) return undefined;
+
+  // These two come out at a set hour, so a title need not name the opponent.
+  const hints = piece === 'injury report' || piece === 'inactives' ? [piece] : [];
+  if (!game && hints.length === 0) return undefined;
+  return { fact: game && `${piece} ${game}`, hints, echo: false, daily: piece === 'injury report' };
 }

@@ -8,6 +8,7 @@ import {
   FILLER,
   HEDGES,
   LINKS,
+  MODALS,
   SPECULATION,
 } from '../vocabulary/grammar';
 import { ARRIVALS, INJURIES, LIGHT_VERBS, OTHER_MOVES } from '../vocabulary/moves';
@@ -32,7 +33,7 @@ const TABLES: Table[] = [
   [SERIES, 'series'],
   ...Object.entries(CONTRASTS).map(([facet, entries]): Table => [entries, 'known', facet]),
   [DENIALS, 'denial'],
-  [HEDGES, 'hedge'],
+  [[HEDGES, ...MODALS].join(), 'hedge'],
   [SPECULATION, 'speculation'],
   [LINKS, 'link'],
   [COMMENTARY, 'commentary'],

@@ -9,9 +9,9 @@ const commonWords = wordSet(COMMON_WORDS);
 const NAME_SUFFIXES = wordSet('jr, sr, ii, iii, iv');
 const MAX_NAME_PARTS = 3;
 
-/** Tells namesakes apart, yet lets "Shaq" be "Shaquille" and "Phillip" be "Philip". */
+/** Tells namesakes apart, yet lets "Tav" be "Tavish" and "Corwyn" be "Corwin". */
 export function personKey({ given, surname }: Person): string {
-  return `${given.slice(0, 3)} ${surname}`;
+  return `${given.slice(0, 2)} ${surname}`;
 }
 
 export function couldBeSamePerson(a: Person, b: Person): boolean {
@@ -26,13 +26,14 @@ function isUnknownWord({ role, word }: Term): boolean {
   return role === 'plain' && word.spelling.capital && !commonWords.has(word.spelling.folded);
 }
 
-/** Some names are also cities or verbs: Dallas, Washington, Downs. */
+/** Some names are also cities or verbs: Dallas, Downs, Will. */
 function couldBeInName(term: Term): boolean {
   if (isUnknownWord(term)) return true;
   const { spelling, clause, gap } = term.word;
   if (!spelling.capital || term.length > 1) return false;
   if (term.role === 'team')
     return !spelling.possessive && spelling.folded !== term.text.toLowerCase();
+  if (term.text === 'will') return gap !== 'stop';
   return (term.role === 'result' || term.role === 'hedge') && clause.sentenceCase && gap !== 'stop';
 }
 
@@ -41,7 +42,7 @@ function namePartsAt(terms: readonly Term[], start: number): Term[][] {
   const parts: Term[][] = [];
   for (let at = start, term = terms[at]; term && couldBeInName(term); term = terms[++at]) {
     const { gap, spelling } = term.word;
-    if (at === start || gap === 'space') parts.push([term]);
+    if (at === start || (gap === 'space' && term.text !== 'will')) parts.push([term]);
     else if (gap === 'hyphen') parts.at(-1)?.push(term);
     else break;
     if (spelling.possessive) break;
@@ -64,6 +65,7 @@ function suggestsPerson(neighbour: Term | undefined): boolean {
 /** Knows the roster, and learns other names from titles: a new signing is on no roster yet. */
 export class People {
   private readonly latestBySurname = new Map<string, Person>();
+  private readonly latestByGivenName = new Map<string, Person>();
 
   constructor(
     private readonly names: PhraseIndex<Meaning>,
@@ -87,20 +89,31 @@ export class People {
     for (let at = 0, first = terms[0]; first; first = terms[at]) {
       const name = couldBeInName(first) ? this.nameAt(terms, at, first) : undefined;
       const term = name ?? first;
-      if (term.person?.given) this.latestBySurname.set(term.person.surname, term.person);
+      if (term.person) this.remember(term.person, marked.at(-1));
       marked.push(term);
       at += name?.length ?? 1;
     }
     return marked;
   }
 
+  private remember(person: Person, previous: Term | undefined): void {
+    if (previous?.role === 'position') person.position = previous.text;
+    if (!person.given) return;
+    this.latestBySurname.set(person.surname, person);
+    this.latestByGivenName.set(person.given, person);
+  }
+
   private nameAt(terms: readonly Term[], at: number, { word }: Term): Term | undefined {
     const parts = namePartsAt(terms, at);
     const all = parts.flat();
-    if (!all.some(isUnknownWord)) return undefined;
+    const next = terms[at + all.length];
+    // What comes straight before a position is a college or a team: "Alder Tech WR".
+    const isPlace =
+      next?.role === 'position' && next.word.gap === 'space' && terms[at - 1]?.text !== 'name';
+    if (isPlace || !all.some(isUnknownWord)) return undefined;
 
     const before = terms[at - (terms[at - 1]?.role === 'filler' ? 2 : 1)];
-    const suggested = suggestsPerson(before) || suggestsPerson(terms[at + all.length]);
+    const suggested = suggestsPerson(before) || suggestsPerson(next);
     const { sentenceCase } = word.clause;
     // Elsewhere a capital says nothing: it opens the sentence, or every word has one.
     const capitalCounts = sentenceCase && word.gap !== 'stop' && all.every(isUnknownWord);
@@ -115,7 +128,8 @@ export class People {
   private bySurname(parts: Term[][], isSurelyName: boolean): Person | undefined {
     const surname = foldedWords(parts[0]).join(' ');
     const bearer = this.latestBySurname.get(surname);
-    return bearer ?? (isSurelyName ? { given: '', surname, name: written(parts) } : undefined);
+    if (bearer || !isSurelyName) return bearer;
+    return this.latestByGivenName.get(surname) ?? { given: '', surname, name: written(parts) };
   }
 
   private learn(parts: Term[][]): Person {

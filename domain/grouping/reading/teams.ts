@@ -16,6 +16,13 @@ function couldBeTeam(term: Term | undefined): term is Term {
   return term.word.spelling.capital && term.word.spelling.folded.endsWith('s');
 }
 
+/** The Bisons have no part in "former Bisons CB retires". */
+function markFormerTeam(term: Term, at: number, terms: readonly Term[]): void {
+  if (term.role !== 'team' || !['former', 'ex'].includes(terms[at - 1]?.text ?? '')) return;
+  term.role = 'description';
+  term.facet = 'former team';
+}
+
 /** Knows the teams by their names, and which of them is ours. */
 export class Teams {
   /** The team file's, or else the one that the titles so far name most. */
@@ -39,6 +46,7 @@ export class Teams {
 
   /** Takes in one more title, and marks in it any team that it teaches. */
   learnFrom(terms: readonly Term[]): void {
+    terms.forEach(markFormerTeam);
     for (const team of textsOf(terms, 'team')) {
       const count = (this.mentions.get(team) ?? 0) + 1;
       this.mentions.set(team, count);

@@ -27,6 +27,8 @@ export interface Person {
   surname: string;
   /** As headlines write it. */
   name: string;
+  /** The one last written before the name. */
+  position?: string;
 }
 
 export interface Meaning {

@@ -10,7 +10,7 @@ import { moveGist } from './moveGist';
 import { withoutOutletSuffix } from './outletSuffix';
 import { People } from './people';
 import { Teams } from './teams';
-import { type Meaning, type Term, textsOf } from './terms';
+import { type Meaning, type Term } from './terms';
 import { createWordSplitter } from './words';
 
 /** A longer title is read this far. */
@@ -24,8 +24,6 @@ export interface Reading {
   /** The normalised word set. */
   words: string[];
   gist: Gist | undefined;
-  /** The teams that it names, other than ours. */
-  otherTeams: string[];
 }
 
 function wordSetOf(terms: readonly Term[]): string[] {
@@ -49,14 +47,17 @@ function outletNames({ sources = [], team }: GroupingContext): Set<string> {
  * Reads headlines in order of publication, and gives them in that order. Each is read knowing only
  * those before it, so it reads the same whether they came in one poll or in many.
  */
-export function readHeadlines(headlines: readonly Headline[], context: GroupingContext): Reading[] {
+export function readHeadlines(
+  headlines: readonly Headline[],
+  context: GroupingContext,
+): { readings: Reading[]; ourTeam: string | undefined } {
   const names = new PhraseIndex<Meaning>();
   const teams = new Teams(names, context.team);
   const people = new People(names, context.topics);
   const outlets = outletNames(context);
   const splitWords = createWordSplitter();
 
-  return headlines
+  const readings = headlines
     .map((headline) => ({ headline, time: Date.parse(headline.publishedAt) }))
     .sort((a, b) => a.time - b.time || compareText(a.headline.id, b.headline.id))
     .map(({ headline, time }) => {
@@ -70,8 +71,8 @@ export function readHeadlines(headlines: readonly Headline[], context: GroupingC
         time,
         terms,
         words: wordSetOf(terms),
-        gist: game?.fact ? game : (moveGist(terms) ?? game),
-        otherTeams: textsOf(terms, 'team').filter((team) => team !== teams.ours),
+        gist: game && !game.echo ? game : (moveGist(terms) ?? game),
       };
     });
+  return { readings, ourTeam: teams.ours };
 }

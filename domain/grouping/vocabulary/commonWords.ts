@@ -22,7 +22,7 @@ export const COMMON_WORDS: Phrases = `about, again, all, already, always, amazin
   state, stats, status, stay*, still, stop*, story, struggle*, team*, tech, than, them, then, there,
   these, thing*, those, through, ticket*, today, tonight, too, total, tough, tracker, turn*, tv, under,
   university, up, update*, upgrade, us, very, video, watch*, way, we, weapon*, weekend, weekly, work*,
-  world, worth, wrong, year*, yet, you, your, zone, christmas, thanksgiving, achilles`;
+  world, worth, wrong, year*, yet, you, your, zone, christmas, thanksgiving`;
 
 /** Words that make the end of a title the name of an outlet. */
 export const OUTLET_WORDS: Phrases = `the, news, sport, sports, times, post, press, journal, daily,

@@ -33,6 +33,20 @@ export const CONTRASTS: Record<string, Synonyms> = {
     rise: 'rise*, climb*, increase*, upgraded',
     drop: 'drop*, tumble*, decrease*, downgraded',
   },
+  body: {
+    knee: 'knee',
+    ankle: 'ankle',
+    foot: 'foot, toe',
+    calf: 'calf',
+    achilles: 'achilles',
+    hamstring: 'hamstring',
+    groin: 'groin',
+    hip: 'hip',
+    shoulder: 'shoulder',
+    neck: 'neck',
+    elbow: 'elbow',
+    wrist: 'wrist',
+  },
   slot: { early: 'early', late: 'late' },
 };
 

@@ -6,21 +6,22 @@ export const GAME_PIECES = {
     what channel, what time, tv channel, live stream, start time, kickoff time`,
   predictions: 'prediction*, picks, best bet*, who wins, who will win, against the spread',
   odds: 'odds, point spread, betting line*',
-  preview: 'preview*',
+
   'injury report': 'injury report*, practice report, injury designations',
   inactives: 'inactives, inactive players, players inactive, inactive list',
   'depth chart': 'unofficial depth chart',
   'live updates':
-    'live update*, score updates, scores updates, live score*, live blog, game updates',
+    'live update*, score updates, scores updates, live score*, live blog, live online, game updates',
   'snap counts': 'snap count*',
   highlights: 'highlights',
   recap: `recap*, final score, box score, game summary, takeaway*, instant analysis, observations,
     winners and losers, winners losers, what we learned, things learned, things we learned,
-    good bad, the good the bad, rapid reaction*, instant reaction*, report card, grade*, thoughts`,
+    good bad, the good the bad, rapid reaction*, instant reaction*, report card, grade, grades, grading, thoughts`,
 } satisfies Synonyms;
 
 /** Regular features, each outlet's own work. They are never reduced to a game and a kind. */
 export const FEATURES: Synonyms = {
+  preview: 'preview*',
   film: 'film, film room, film review, film study, all 22, scouting',
   'what to watch': 'what to watch, things to watch, players to watch, matchups, keys, storylines',
   'bold predictions': 'bold prediction*',
@@ -40,7 +41,32 @@ export const RESULT_VERBS = {
   beat: `beat*, defeat*, tops, topped, topple*, rout*, edges, edged, down, downs, stun, stuns, stunned,
     upset*, outlast*, dominate*, dismantle*, crush*, demolish*, thrash*, trounce*, blank*, shut* out,
     blow* out, blown out, hold* off, held off, knock* off, roll*, cruise*, survive*, escape*, past,
-    overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*, shocks, handle*, take* down`,
+    overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*, shocks, handle*, take* down,
+    eliminate*, upend*`,
   lose: 'lose*, lost, fall*, fell, come* up short, came up short',
   win: 'win*, won, victory, blowout',
 } satisfies Synonyms;
+
+/** Beside another team's name, these terms make that team our opponent. */
+export const GAME_WORDS = ['vs', 'against', 'at', 'game', 'win', 'loss', 'week'];
+
+/** Just after a game, a title with one of these terms is about it. */
+export const PLAY_WORDS = [
+  'win',
+  'loss',
+  'lose',
+  'touchdown',
+  'interception',
+  'field goal',
+  'sack',
+  'fumble',
+  'penalty',
+  'referee',
+  'postgame',
+  'recap',
+  'clip',
+  'highlights',
+  'halftime',
+  'snap counts',
+  'stock report',
+];

@@ -9,15 +9,19 @@ export const FILLER: Phrases = `a, an, the, and, or, of, to, in, on, at, by, for
   expected to, set to, plan* to, intend* to`;
 
 /** What follows one of these has not happened. */
-export const HEDGES: Phrases = `could, should, would, might, may, can, must, need* to, if, whether,
+export const HEDGES: Phrases = `may, can, must, need* to, if, whether,
   likely, unlikely, possible, possibly, potential, potentially, perhaps, maybe, almost, nearly,
   explore*, consider*, contemplate*, mull*, weigh*, eye*, eyeing, pursue*, seek*, want*, hope*,
   hopeful, try*, look* to, aim* to, urge*, push* for, open to, willing to, interest, interested,
   linked, inquire*, close to, near*, closing in, talks, negotiate*, negotiations, offer*, request*,
   demand*, shop*, chance, chances, option, options, candidate*, target*, favorite to, fear*,
-  case for, time to, ways to, reasons to, keys to, how to, call* for, await*, deadline to`;
+  case for, time to, ways to, reasons to, keys to, how to, call* for, await*, deadline to, lead* to,
+  expected to trade, expected to be traded, plan* to trade, will trade, will be traded`;
 
-/** One of these makes the whole title guesswork, wherever it stands. */
+/** These make a clause guesswork wherever they stand: "Trading Okonde would be a mistake". */
+export const MODALS = ['could', 'should', 'would', 'might'];
+
+/** These make guesswork of their clause and of all that follows. */
 export const SPECULATION: Phrases = `rumor*, rumour*, speculation, buzz, mock, mock draft*, proposal*,
   propose*, pitch*, idea, ideas, hypothetical, scenario*, predicted, projected, projection*,
   suggest*, float*, landing spot*, suitor*, destination*`;
@@ -37,12 +41,14 @@ export const LINKS: Phrases = `after, before, following, amid, as, despite, sinc
 export const COMMENTARY: Phrases = `why, how, what, who, which, where, say*, said, tell*, told,
   talk, speak*, spoke, discuss*, explain*, react, reacts, reacted, respond*, response, address*,
   comment*, weigh* in, open* up, reflect*, admit*, reveal*, share*, praise*, rip*, slam*, blast*,
-  defend*, thank*, message, statement on, farewell, ask*, believe*, think*, recall*, unpack*,
-  mean*, impact*, affect*, show*, prove*, fallout, ripple, behind, inside the, revisit*, remember*,
-  look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll, quotes`;
+  defends, thank*, message, statement on, farewell, ask*, believe*, think*, recall*, unpack*,
+  mean*, impact*, affect*, shows, proves, fallout, ripple, behind, inside the, revisit*, remember*,
+  look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll, quotes,
+  make* sense, a mistake, blame*, celebrate*`;
 
 /** These stand between a verb and its player without changing the news. */
 export const DESCRIPTIONS: Phrases = `former, ex, veteran, vet, star, superstar, standout, rookie,
   new, young, longtime, starting, backup, key, top, free agent*, undrafted, year old, time, 2x, 3x,
   legend, great, champion, blockbuster, massive, major, huge, big, stunning, surprise, shock,
-  suddenly, abruptly, unexpectedly, finally, another, pro bowler, own, impressive, also`;
+  suddenly, abruptly, unexpectedly, finally, another, pro bowler, own, impressive, also, legendary,
+  mutually, shockingly`;

@@ -3,44 +3,48 @@ import { STAFF_POSITIONS } from './positions';
 
 /** Ways of coming to a team. `join` does not say which, so it agrees with any of the others. */
 export const ARRIVALS = {
-  join: 'join*, headed to, heading to, reunite* with, reunion with',
+  join: 'join*, rejoin*, headed to, heading to, reunite* with, reunion with',
   sign: `sign*, signing with, re sign*, re signing with, ink*, extend*, lock* up, re up*, retain*,
     agree* to terms, come* to terms, bring* back, brought back`,
   trade: 'trade*, acquire*, acquisition, dealt, dealing, swap*',
   claim: 'claim*',
-  draft: 'draft*, select*, selection, pick, picked, picking',
+  draft: 'draft*, select*, selection, to pick, picked, picking',
   hire: 'hire*',
   unretire: 'unretire*, un retire*, come* out of retirement, out of retirement, end* retirement',
 } satisfies Synonyms;
 
-/** The stages of an injury. `injury` does not say which. */
+/** The stages of an injury, gravest first. `injury` does not say which. */
 export const INJURIES = {
   'out for season': `season ending, out for season, out for the season, out for year, out for the year,
     done for season, done for the season, done for the year, lost for season, lost for the season,
     season is over, season over, out for remainder, out for the remainder, out for rest,
     out for the rest, out rest of, miss* rest of, miss* the rest of, miss* remainder,
-    miss* the remainder, miss* season, miss* the season, torn acl, torn achilles, tear* acl,
-    tear* achilles, tore acl, tore achilles, tore his acl, tore his achilles, rupture* achilles`,
+    miss* the remainder, miss* season, miss* the season, ends season, done for,
+    shut* down for`,
+  tear: 'torn, tore, ruptures, ruptured, tear* acl, tear* achilles, acl tear, achilles tear',
   'to reserve': 'on ir, to ir, on injured reserve, to injured reserve, on pup, on nfi',
   surgery: 'surgery, procedure',
-  hurt: `exit*, carted, injures, hurt, goes down, went down, limp* off, helped off, knocked out,
+  hurt: `exit*, carted, injures, dislocates, tweaks, aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
     leave* game, left game, questionable to return, doubtful to return, evaluated for`,
   'misses practice': `miss* practice, miss* another practice, not practice, not practicing,
     doesnt practice, didnt practice, dont practice, held out of practice, absent from practice, dnp`,
   'returns to practice': `return* to practice, back at practice, back to practice, practice window,
     21 day window, to return to practice, for return`,
   'ruled out': `rule* out, inactive, wont play, not play, not playing, not expected to play, sidelined,
-    to miss, will miss, expected to miss, will be without, will not have, sit* out`,
+    to miss, will miss, expected to miss, will be without, will not have, sit* out, out with,
+    out vs, out against, out for week, out indefinitely`,
   questionable: 'questionable, doubtful, game time decision',
   cleared: `cleared, clear* concussion protocol, clear* protocol, will play, expected to play,
     set to play, good to go`,
-  injury: 'injury, injured, concussion, concussion protocol, sprain*, fracture*',
+  'in protocol': 'in concussion protocol, enter* concussion protocol',
+  injury: 'injury, injured, concussion, sprain*, fracture*',
 } satisfies Synonyms;
 
 export const OTHER_MOVES = {
   release: 'release*, waive*, cut*, cut* ties with, let* go',
   fire: 'fire*, dismiss*, oust*, remove*, relieve*, demote*, out as',
-  depart: `part* ways, part* with, move* on from, step* down, step* away, resigns, depart*, departure`,
+  depart: `part* ways, part* with, move* on from, step* down, step* away, resigns, depart*, departure,
+    not return as, wont return as, not returning, is leaving, he leaving`,
   retire:
     'retire*, announce* retirement, announce* his retirement, retirement, call* it a career, hang* up',
   activate: 'activate*',
@@ -65,11 +69,14 @@ export const OTHER_MOVES = {
 /** Verbs that are a move only beside another term. */
 export const LIGHT_VERBS = {
   add: 'add*, addition, land*, bring* in, pick* up, get*, nab*, snag*, grab*, keep*',
-  agree: 'agree*, agreement, reach*, finalize*, strike*',
+  agree: 'agree*, reach*, finalize*, strike*, complete*',
+  give: 'give*, gave, make*, made, reward*',
+  stay: 'stay*, staying put, return*, remain*',
+  host: 'host*',
   place: 'place*, put*',
   send: 'send*, sent, ship*',
   name: 'name*, tab*, tap*, earn*, voted, elected',
-  take: 'take*, took',
+  take: 'take*, took, pick',
   announce: 'announce*',
   suffer: 'suffer*, sustain*',
   leave: 'leave, leaves, left',
@@ -82,17 +89,27 @@ const STAFF = Object.keys(STAFF_POSITIONS);
 export const COMBINATIONS: [verb: string, companions: string[], move: string][] = [
   ['sign', ['active roster'], 'promote'],
   ['add', ['active roster'], 'promote'],
+  ['add', ['visit'], 'visit'],
   ['add', ['fifth-year option'], 'option taken'],
   ['add', ['extension'], 'sign'],
   ['add', ['contract'], 'join'],
   ['agree', ['extension'], 'sign'],
+  ['agree', ['trade'], 'trade'],
   ['agree', ['contract'], 'join'],
+  ['give', ['extension'], 'sign'],
+  ['stay', ['extension', 'contract'], 'sign'],
+  ['leave', ['contract', 'free agency'], 'sign'],
+  ['lose', ['free agency'], 'sign'],
+  ['host', ['visit'], 'visit'],
   ['decline', ['fifth-year option'], 'option declined'],
   ['trade', ['waivers'], 'claim'],
   ['place', ['to reserve', 'injured reserve'], 'to reserve'],
   ['place', ['retire'], 'retire'],
   ['place', ['waivers'], 'release'],
   ['announce', ['retire'], 'retire'],
+  ['announce', ['trade'], 'trade'],
+  ['announce', ['sign', 'extension'], 'sign'],
+  ['announce', ['hire'], 'hire'],
   ['suffer', ['injury'], 'hurt'],
   ['leave', ['injury'], 'hurt'],
   ['lose', ['for season'], 'out for season'],
@@ -119,5 +136,41 @@ export const TEAM_VERBS: Record<string, string> = {
 
 /** After a name, these refer to a move without reporting it: "the Okonde trade". */
 export const NOUN_FORMS: Phrases = `trade, trades, signing, acquisition, addition, release, releases,
-  cuts, hire, hires, hiring, fires, firing, claim, claims, draft, pick, selection, tag, retirement,
-  suspension, departure, arrest, ejection, benching, interview, adds, gets, elevates, holdout`;
+  cuts, hire, hires, hiring, fires, firing, claim, claims, draft, selection, tag, retirement,
+  suspension, departure, arrest, ejection, benching, interview, elevates, holdout`;
+
+/** These are made "for" their player: "trade for Okonde". */
+export const MOVES_FOR = [
+  'trade',
+  'draft',
+  'option taken',
+  'option declined',
+  'returns to practice',
+];
+
+export const DEPARTURES = ['release', 'fire', 'depart'];
+
+/** These say too little to differ from another move. */
+export const VAGUE_MOVES = ['join', 'depart', 'injury'];
+
+/** One event is reported as either of a pair. */
+export const AGREEING_MOVES = [
+  ['hurt', 'ruled out'],
+  ['tear', 'out for season'],
+  ['sign', 'unretire'],
+];
+
+/** So seldom made that two reports within hours of each other tell the same one. */
+export const RARE_MOVES = [
+  'trade',
+  'retire',
+  'unretire',
+  'hire',
+  'fire',
+  'suspend',
+  'arrest',
+  'tag',
+];
+
+/** Each day's is a story of its own. */
+export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable'];

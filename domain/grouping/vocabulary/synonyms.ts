@@ -23,7 +23,7 @@ export const NUMBERS: Synonyms = {
 };
 
 export const SYNONYMS: Synonyms = {
-  contract: 'contract*, deal, deals, pact',
+  contract: 'contract*, deal, deals, pact, agreement',
   extension: 'extension*, contract extension*',
   'fifth-year option': 'fifth year option*, 5th year option*',
   'salary cap': 'salary cap, cap space, cap room',
@@ -53,6 +53,12 @@ export const SYNONYMS: Synonyms = {
   'field goal': 'field goal*, fg',
   game: 'game, games, matchup, showdown, clash, contest',
   loss: 'loss, losses',
+  sack: 'sack*',
+  fumble: 'fumble*',
+  penalty: 'penalty*',
+  referee: 'referee*, ref, refs, officiating',
+  postgame: 'postgame, post game',
+  practice: 'practice*',
   details: 'details, terms, compensation, breakdown, breaking down, analysis, reactions',
   excited: 'fired up',
   faces: 'take* on',

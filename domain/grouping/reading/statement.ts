@@ -1,0 +1,150 @@
+import { MODALS } from '../vocabulary/grammar';
+import { hasRole, hasText, type Person, type Role, type Term } from './terms';
+
+/** How many loose words may stand before a verb, or between it and its player. */
+const MAX_LOOSE_WORDS = 2;
+const LOOSE_ROLES: Role[] = ['plain', 'result', 'piece', 'feature'];
+/** A verb after one of these is the setting of the title, not its news. */
+export const PREPOSITIONS = ['on', 'about', 'of', 'by', 'with', 'for', 'in', 'from'];
+
+/** A verb with the terms around it. */
+export interface Statement {
+  /** The clauses before its own. */
+  preamble: Term[];
+  before: Term[];
+  verb: Term;
+  /** Up to the end of the clause, or to where its background begins. */
+  after: Term[];
+  background: Term[];
+}
+
+function until(terms: Term[], stops: (term: Term) => boolean): Term[] {
+  const end = terms.findIndex(stops);
+  return end < 0 ? terms : terms.slice(0, end);
+}
+
+function isWordy(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {
+  return terms.filter(({ role }) => LOOSE_ROLES.includes(role)).length > limit;
+}
+
+function followsComma({ word }: Term): boolean {
+  return word.gap === 'comma';
+}
+
+export function statementAt(terms: readonly Term[], verb: Term): Statement {
+  const inClause = ({ word }: Term): boolean => word.clause === verb.word.clause;
+  const [start, at] = [terms.findIndex(inClause), terms.indexOf(verb)];
+  const rest = terms.slice(at + 1).filter(inClause);
+  // In "name Farraday as coach", what follows "as" is part of the news.
+  const after = until(
+    rest,
+    ({ role, text }) => role === 'link' && !(text === 'as' && verb.text === 'name'),
+  );
+  return {
+    preamble: terms.slice(0, start),
+    before: terms.slice(start, at),
+    verb,
+    after,
+    background: rest.slice(after.length),
+  };
+}
+
+/** The team, person or position nearest before the verb. */
+function actorOf({ before, verb }: Statement): Term | undefined {
+  // In "Herons cut Okonde, sign Voskuil", the team does both.
+  if (followsComma(verb) && before[0]?.role === 'team' && hasRole(before, 'move', 'verb'))
+    return before[0];
+  return before.findLast(({ role }) => role === 'team' || role === 'person' || role === 'position');
+}
+
+export function isByTeam({ before }: Statement): boolean {
+  const last = before.findLast(({ role }) => role !== 'filler' && role !== 'description');
+  return last?.role === 'team' && !last.word.spelling.possessive;
+}
+
+/** The first person among terms that lead away from a verb, if near enough to it. */
+function nearestPerson(terms: Term[], barriers: string[]): Person | undefined {
+  const isOtherMove = ({ role, text }: Term): boolean => role === 'move' && text !== 'injury';
+  const between = until(terms, (term) => term.role === 'person' || isOtherMove(term));
+  return isWordy(between) || hasText(between, ...barriers)
+    ? undefined
+    : terms[between.length]?.person;
+}
+
+/** The player of "Okonde signs". */
+export function subjectOf({ before, verb }: Statement): Person | undefined {
+  const backwards = [...before].reverse();
+  // "Farraday gives injury update" is not about Farraday's injury.
+  if (
+    verb.text === 'injury' &&
+    hasRole(
+      until(backwards, ({ role }) => role === 'person'),
+      'verb',
+      ...LOOSE_ROLES,
+    )
+  )
+    return undefined;
+  return nearestPerson(backwards, []);
+}
+
+/** The player of "Herons sign Okonde". Only some moves are made "for" their player. */
+export function objectOf(statement: Statement, takesFor: boolean): Person | undefined {
+  const { after, background } = statement;
+  const actor = actorOf(statement);
+  const followsAtOnce =
+    after[0] && !followsComma(after[0]) && hasRole([after[0]], 'position', 'person');
+  if (actor && actor.role !== 'team' && !followsAtOnce) return undefined;
+  const person = nearestPerson(after, takesFor ? [] : ['for']);
+  const isReplaced =
+    background[0]?.text === 'replacement' && after.slice(-2).some((term) => term.person === person);
+  return isReplaced ? undefined : person;
+}
+
+/** The player of "Okonde injury: receiver out for season". */
+export function headingPerson({ preamble }: Statement): Person | undefined {
+  return preamble.find(
+    (term, at) =>
+      term.person && (preamble[at + 1]?.role === 'move' || preamble[at + 1]?.text === 'extension'),
+  )?.person;
+}
+
+/** Whether it says that something happened, and is no guess, denial, quotation or follow-up. */
+export function isFactual({ preamble, before, verb, after }: Statement): boolean {
+  if (verb.word.quoted || verb.word.clause.question) return false;
+  const toComma = until(after, followsComma);
+  const isSpeaking = before.some(({ person }, at) => person && before[at + 1]?.text === 'on');
+  return (
+    !isSpeaking &&
+    !isWordy(before, 2 * MAX_LOOSE_WORDS) &&
+    !hasRole(preamble, 'speculation', 'feature') &&
+    !hasText(preamble, 'fantasy', 'predictions', 'preview') &&
+    !hasRole(before, 'speculation', 'hedge', 'denial', 'link', 'commentary') &&
+    !hasRole(
+      until(toComma, ({ role }) => role === 'person'),
+      'hedge',
+    ) &&
+    !hasRole(toComma, 'speculation', 'commentary') &&
+    !hasText(toComma, ...MODALS)
+  );
+}
+
+/** In "Okonde joining the Herons ruins the party", the point is what comes after the move. */
+function runsOn(statement: Statement): boolean {
+  const { preamble, verb, after } = statement;
+  const isRemark = ({ role, word }: Term): boolean =>
+    role === 'commentary' || word.quoted || word.clause.question;
+  if (verb.text === 'injury' && [...preamble, ...after].some(isRemark)) return true;
+  if (verb.text !== 'injury' && !verb.word.spelling.folded.endsWith('ing')) return false;
+  const phrase = until(after, followsComma);
+  const toPreposition = until(phrase, ({ text }) => text === 'to' || PREPOSITIONS.includes(text));
+  return (
+    hasText(phrase, 'is', 'was') ||
+    (actorOf(statement)?.role === 'person' && isWordy(toPreposition, 1))
+  );
+}
+
+/** Whether the verb is what the title is there to say. */
+export function isMainPoint(statement: Statement): boolean {
+  const lead = followsComma(statement.verb) ? [] : statement.before;
+  return !isWordy(lead) && !hasText(lead, ...PREPOSITIONS) && !runsOn(statement);
+}
