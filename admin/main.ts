@@ -3,8 +3,15 @@ import { importRosterCommand } from './commands/importRoster';
 import { loadTeamCommand } from './commands/loadTeam';
 import { moderatorCommands } from './commands/moderators';
 import { previewCommand } from './commands/preview';
+import { scoreGroupingCommand } from './commands/scoreGrouping';
 
-const commands = [previewCommand, importRosterCommand, loadTeamCommand, ...moderatorCommands];
+const commands = [
+  previewCommand,
+  importRosterCommand,
+  loadTeamCommand,
+  ...moderatorCommands,
+  scoreGroupingCommand,
+];
 
 const program = new Command('admin').description("The operator's commands for Hashmark.");
 for (const command of commands) program.addCommand(command.showHelpAfterError());

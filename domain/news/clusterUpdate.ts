@@ -93,9 +93,9 @@ function emptyCluster(articles: readonly [Article, ...Article[]], now: Date): St
   };
 }
 
-function compact(article: Article): ClusterArticle {
-  const { id, sourceId, url, title, summary, imageUrl, publishedAt } = article;
-  return { id, sourceId, url, title, summary, imageUrl, publishedAt };
+function compact(article: Article & { alsoIn?: string[] }): ClusterArticle {
+  const { id, sourceId, url, title, summary, imageUrl, publishedAt, alsoIn } = article;
+  return { id, sourceId, url, title, summary, imageUrl, publishedAt, ...(alsoIn && { alsoIn }) };
 }
 
 function earliestFirst(a: ClusterArticle, b: ClusterArticle): number {

@@ -5,6 +5,8 @@ import type { StoredArticle } from './identity';
 /** As much of a cluster as grouping and the status documents need. */
 export interface ClusterOutline extends HeadlineCluster {
   topicIds: string[];
+  /** Every source through which a fan could be shown it. */
+  sourceIds: string[];
 }
 
 /** What a poll asks about the news of earlier polls. */
@@ -26,6 +28,14 @@ export function outlineOf({ id, startedAt, topicIds, articles }: Cluster): Clust
     id,
     startedAt,
     topicIds,
+    sourceIds: [
+      ...new Set(
+        articles.flatMap(({ sourceId, alsoIn = [] }: { sourceId: string; alsoIn?: string[] }) => [
+          sourceId,
+          ...alsoIn,
+        ]),
+      ),
+    ],
     articles: articles.map(({ id, sourceId, title, publishedAt }) => ({
       id,
       sourceId,

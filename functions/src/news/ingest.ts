@@ -3,6 +3,7 @@ import { createTopicMatcher } from '@domain/grouping/topics';
 import type { Source, Team, Topic } from '@domain/news/catalogue';
 import type { StoredCluster } from '@domain/news/cluster';
 import { updateCluster, type ClusterUpdate } from '@domain/news/clusterUpdate';
+import { compareText } from '@domain/text';
 import { outlineOf, type Archive, type ClusterOutline } from './archive';
 import { byId } from './collections';
 import { identify, identityKeysOf, type Delivery, type StoredArticle } from './identity';
@@ -28,7 +29,8 @@ export interface Ingested {
   /** It has read these titles already, so it finds their storylines quickly. */
   grouper: Grouper;
   newArticleCount: number;
-  sourcesWithNews: Set<string>;
+  /** By source: when the newest of its delivered articles was first seen. */
+  lastNewItemAt: Map<string, string>;
 }
 
 /** Works out what delivered items mean for the stored news. It writes nothing. */
@@ -46,6 +48,7 @@ export async function ingest(
       items.flatMap((item) => identityKeysOf(source.id, item)),
     ),
   );
+  known.sort((a, b) => compareText(a.firstSeenAt, b.firstSeenAt));
   const { sources } = newsroom;
   const { articles, sightings } = identify(deliveries, known, { sources, topicsOf, now });
 
@@ -74,6 +77,6 @@ export async function ingest(
     outlines: [...outlines.values()],
     grouper,
     newArticleCount: fresh.length,
-    sourcesWithNews: new Set(fresh.map(({ sourceId }) => sourceId)),
+    lastNewItemAt: new Map([...known, ...fresh].map((each) => [each.sourceId, each.firstSeenAt])),
   };
 }

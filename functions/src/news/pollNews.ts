@@ -4,7 +4,7 @@ import type { Source } from '@domain/news/catalogue';
 import { createSourceChecker, type SourceCheck } from './checkSource';
 import { FeedClient, type FeedAccess } from './feeds/feedClient';
 import { ingest } from './ingest';
-import { isDue, stateFor, withHealth, type SourceState } from './sourceState';
+import { isDue, stateFor, withNewItemAt, type SourceState } from './sourceState';
 import { newsStatusAfter, refreshTopStories, topStoriesOf } from './statusDocuments';
 import { NewsStore, type Plan } from './store/newsStore';
 import { withoutStragglers } from './stragglers';
@@ -67,11 +67,7 @@ async function plan(store: NewsStore, checks: SourceCheck[], now: Date): Promise
   const sources = new Map(store.state.sources);
   for (const { state } of checks) {
     const { sourceId } = state.health;
-    const hasNews = ingested?.sourcesWithNews.has(sourceId);
-    sources.set(
-      sourceId,
-      hasNews ? withHealth(state, { lastNewItemAt: now.toISOString() }) : state,
-    );
+    sources.set(sourceId, withNewItemAt(state, ingested?.lastNewItemAt.get(sourceId)));
   }
   return { state: { sources, news, top }, ingested };
 }

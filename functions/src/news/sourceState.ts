@@ -48,6 +48,11 @@ export function withHealth(state: SourceState, change: Partial<SourceHealth>): S
   return { ...state, health: { ...state.health, ...change } };
 }
 
+export function withNewItemAt(state: SourceState, time = ''): SourceState {
+  const isLater = time > (state.health.lastNewItemAt ?? '');
+  return isLater ? withHealth(state, { lastNewItemAt: time }) : state;
+}
+
 export function afterFailure(state: SourceState, error: FeedError, now: Date): SourceState {
   const earlier = state.health.failure;
   const count = (earlier?.count ?? 0) + 1;

@@ -18,8 +18,7 @@ export function newsStatusAfter(before: NewsStatus, outlines: ClusterOutline[]):
   return { latest: latest.sort(newestFirst).slice(0, MAX_ARRIVALS) };
 }
 
-function arrivalOf({ id, startedAt, articles, topicIds }: ClusterOutline): Arrival {
-  const sourceIds = [...new Set(articles.map(({ sourceId }) => sourceId))];
+function arrivalOf({ id, startedAt, articles, sourceIds, topicIds }: ClusterOutline): Arrival {
   return { id, startedAt, title: articles[0]?.title ?? '', sourceIds, topicIds };
 }
 

@@ -80,6 +80,6 @@ test('a link in many feeds is one article, which passes to the outlet that publi
   serve('v', [{ ...original, title }]);
   await poll(30);
   expect(await all('clusters')).toMatchObject([
-    { breaking: false, articles: [{ sourceId: 'a', title: original.title }] },
+    { breaking: false, articles: [{ sourceId: 'a', title: original.title, alsoIn: aggregators }] },
   ]);
 });
