@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { accountStrings, signInStrings } from '@/i18n/en/accounts';
-import { openSitePage } from '@/services/links';
 import { chooseName } from '@/store/accountActions';
 import { sizes, spacing } from '@/theme';
+import { openSitePage } from '@/utils/links';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
