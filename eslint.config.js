@@ -20,7 +20,9 @@ const BACKEND_ACCESS = {
   allowTypeImports: true,
 };
 const ONE_WAY = 'Imports run one way: screens and components → stores → services → firebase.';
-const VIEWS = 'screens|components|navigation';
+// A store may ask for a screen, and a view may open a link, since neither holds any state.
+const VIEWS = 'screens|components|navigation(?!/rootNavigation)';
+const SERVICES = 'services(?!/links)';
 
 const forbid = (files, ...patterns) => ({
   files,
@@ -68,7 +70,7 @@ module.exports = defineConfig([
   }),
   forbid(['src/**'], SERVER, BACKEND_ACCESS),
   forbid(['src/{screens,components,navigation}/**'], SERVER, BACKEND_ACCESS, {
-    ...layer('services', ONE_WAY),
+    ...layer(SERVICES, ONE_WAY),
     allowTypeImports: true,
   }),
   forbid(['src/store/**'], SERVER, BACKEND_ACCESS, layer(VIEWS, ONE_WAY)),
