@@ -43,7 +43,6 @@ export type RootParams = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
   namespace ReactNavigation {
     interface RootParamList extends RootParams, TabParams, ScreenParams {}
   }

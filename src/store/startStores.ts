@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { startCatalogue } from './catalogueStore';
 import { startConnection } from './connectionStore';
+import { startDrafts } from './draftStore';
 import { startFeedback } from './feedbackStore';
 import { startFeedView } from './feedViewStore';
 import { startLibrary } from './libraryStartup';
@@ -8,6 +9,7 @@ import { startNews } from './newsStore';
 import { startNotifications } from './notificationStore';
 import { startPurchases } from './purchaseStore';
 import { startSession } from './sessionStore';
+import { startTags } from './tagStore';
 import { startVisit } from './visitStore';
 
 /** True once the device's own data has been read, so the first cards already honour its blocks. */
@@ -17,6 +19,8 @@ export async function startStores(): Promise<void> {
   startConnection();
   startCatalogue();
   startSession();
+  void startDrafts();
+  void startTags();
   await Promise.all([
     startLibrary(),
     startNews(),
