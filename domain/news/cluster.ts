@@ -7,6 +7,8 @@ import { IsoTimeSchema } from '../time';
 const ClusterArticleSchema = v.object({
   id: v.string(),
   sourceId: v.string(),
+  /** Other sources whose feeds carry this very link. */
+  alsoIn: v.optional(v.array(v.string())),
   url: v.string(),
   title: v.string(),
   summary: v.string(),

@@ -23,7 +23,11 @@ export interface Story {
 
 /** Null if every source is blocked or the story is muted. */
 export function storyOf(cluster: Cluster, { blockedSourceIds, mutes }: StoryFilter): Story | null {
-  const articles = cluster.articles.filter(({ sourceId }) => !blockedSourceIds.has(sourceId));
+  const articles = cluster.articles.flatMap((article) => {
+    if (!blockedSourceIds.has(article.sourceId)) return article;
+    const sourceId = article.alsoIn?.find((id) => !blockedSourceIds.has(id));
+    return sourceId ? { ...article, sourceId } : [];
+  });
   const [lead] = articles;
   if (!lead || isMuted({ title: lead.title, topicIds: cluster.topicIds }, mutes)) return null;
   return {

@@ -38,11 +38,11 @@ export function firstSeenBefore(
   return index > 0 ? stories[index] : undefined;
 }
 
-/** Topic ids by how widely these stories cover them. */
-export function topicsInTheNews(stories: readonly Story[]): string[] {
+/** Topic ids by how widely the fan's sources cover them. */
+export function topicsInTheNews(arrivals: readonly Arrival[], filter: StoryFilter): string[] {
   const coverage = new Map<string, number>();
-  for (const { cluster, sourceCount } of stories) {
-    for (const id of cluster.topicIds) coverage.set(id, (coverage.get(id) ?? 0) + sourceCount);
+  for (const { topicIds, sourceIds } of arrivals.filter((arrival) => isWanted(arrival, filter))) {
+    for (const id of topicIds) coverage.set(id, (coverage.get(id) ?? 0) + sourceIds.length);
   }
   return [...coverage].sort((a, b) => b[1] - a[1]).map(([id]) => id);
 }

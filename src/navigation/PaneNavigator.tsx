@@ -44,7 +44,7 @@ function fromTheActingScreen<Action extends NavigationAction>(
 type PaneNavigatorProps = NativeStackNavigatorProps & {
   isList: (routeName: string) => boolean;
   /** Fills the second pane while nothing is open. Without it there is one pane. */
-  placeholder?: ReactNode;
+  placeholder?: (listName?: string) => ReactNode;
 };
 
 /**
@@ -90,7 +90,7 @@ function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps):
       {split && (
         <View style={styles.fill}>
           <BesideListContext value>
-            {besideRoutes.length > 0 ? stackOf(besideRoutes) : placeholder}
+            {besideRoutes.length > 0 ? stackOf(besideRoutes) : placeholder(listRoutes.at(-1)?.name)}
           </BesideListContext>
         </View>
       )}

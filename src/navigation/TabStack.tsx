@@ -15,6 +15,15 @@ const PLACEHOLDERS = {
 
 const isList = (name: string): boolean => SCREENS[name as ScreenName].isList === true;
 
+function placeholder(listName?: string): ReactNode {
+  return (
+    <>
+      <StatusBarGround />
+      <EmptyState {...PLACEHOLDERS[listName === 'More' ? 'settings' : 'stories']} />
+    </>
+  );
+}
+
 interface TabStackProps {
   tab: Tab;
 }
@@ -23,14 +32,7 @@ export function TabStack({ tab }: TabStackProps): ReactNode {
   return (
     <Panes.Navigator
       isList={isList}
-      placeholder={
-        tab.beside && (
-          <>
-            <StatusBarGround />
-            <EmptyState {...PLACEHOLDERS[tab.beside]} />
-          </>
-        )
-      }
+      placeholder={tab.twoPanes && placeholder}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children, navigation }) => (
         <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>

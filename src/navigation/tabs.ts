@@ -8,8 +8,8 @@ export interface Tab {
   activeIcon: IconName;
   /** The screens of its stack, starting with its first. */
   screens: readonly [ScreenName, ...ScreenName[]];
-  /** What opens beside its list on a tablet. A tab without it takes the full width. */
-  beside?: 'stories' | 'settings';
+  /** On a tablet, what it opens shows beside its list. Other tabs take the full width. */
+  twoPanes?: true;
 }
 
 const READING = ['Article', 'Comments', 'Topics', 'TopicStories', 'RemoveAds', 'Feedback'] as const;
@@ -21,7 +21,7 @@ export const TABS: readonly Tab[] = [
     icon: 'newspaper-outline',
     activeIcon: 'newspaper',
     screens: ['Feed', 'Search', 'Storyline', ...READING],
-    beside: 'stories',
+    twoPanes: true,
   },
   {
     name: 'MyFeedTab',
@@ -29,7 +29,7 @@ export const TABS: readonly Tab[] = [
     icon: 'star-outline',
     activeIcon: 'star',
     screens: ['MyFeed', ...READING],
-    beside: 'stories',
+    twoPanes: true,
   },
   {
     name: 'ScoresTab',
@@ -63,6 +63,6 @@ export const TABS: readonly Tab[] = [
       'FeedbackInbox',
       ...READING,
     ],
-    beside: 'settings',
+    twoPanes: true,
   },
 ];

@@ -74,7 +74,7 @@ function Offer(): ReactNode {
         </RowGroup>
       )}
       {notice && <Notice tone={TONES[notice]} message={strings.results[notice]} />}
-      {!removed && (busy !== null || waiting === null) && (
+      {!removed && notice !== 'unverified' && (
         <Button
           label={strings.buy}
           busy={busy === 'buy'}

@@ -44,6 +44,9 @@ export function purchaseFlow({ billing, verify, current, keep }: FlowServices): 
     const reply = await verify({ receipt, takeOver }).catch(() => null);
     if (!reply) return current()?.stage === 'unverified' ? 'unverified' : 'unchecked';
 
+    // A store holds no receipt for a payment that is still pending.
+    if (reply.outcome === 'none' && current()?.stage === 'pending') return 'pending';
+
     if (reply.outcome === 'pending') await keep({ stage: 'pending' });
     else if (reply.outcome === 'owned' && receipt && !reply.signedIn)
       await keep({ stage: 'owned', receipt });
