@@ -13,7 +13,7 @@ const PLAY_OFF_GAMES = { 'Wild Card': 6, Divisional: 4, Conference: 2, Champions
 const HEAD_START_MS = 21 * MINUTE;
 const REPLAY_MS = GAME_MS - HEAD_START_MS + 2 * MINUTE;
 /** Minutes by which this week's first few games are ahead of ours. The others start on the hour. */
-const LIVE_LEADS = [0, 17, 6, -9];
+const LIVE_LEADS = [0, 17.4, 5.7, -8.9];
 const KICKOFF_HOURS = [0, 0, 0, 0, -72, -4, -4, -4, -4, -4, -3, 3, 3, 4, 7, 31];
 const EASTERN_MIDNIGHT_MS = 5 * HOUR;
 

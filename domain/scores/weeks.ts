@@ -50,12 +50,13 @@ export function pinTeamGame(week: Week): { pinned: Game | undefined; others: Gam
   return { pinned, others: games.filter((game) => game !== pinned) };
 }
 
-export type Absence = 'bye' | 'undecided' | 'notPlaying';
+type Absence = 'bye' | 'undecided' | 'notPlaying';
 
-/** Why a week has no game of the team's. */
-export function explainAbsence({ phase, games }: Week): Absence {
+/** Why a week has no game of the team's, or null if too little of the week is known to say. */
+export function explainAbsence({ phase, games }: Week): Absence | null {
   if (games.some((game) => [game.homeTeam, game.awayTeam].includes(UNDECIDED_TEAM))) {
     return 'undecided';
   }
-  return phase === 'regular' && games.length >= FEWEST_GAMES_IN_FULL_WEEK ? 'bye' : 'notPlaying';
+  if (phase !== 'regular') return 'notPlaying';
+  return games.length >= FEWEST_GAMES_IN_FULL_WEEK ? 'bye' : null;
 }

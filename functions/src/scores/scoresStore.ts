@@ -45,7 +45,7 @@ function savePoll(
     const snapshot = await transaction.get(db.doc(STATE_PATH));
     const state = { ...FIRST_STATE, ...snapshot.data() };
     if (state.askedAt > askedAt.toISOString()) return { changes: 0, dueAt: state.dueAt };
-    return write(transaction, state, unpack<Schedule>(snapshot, { games: [], behindSince: [] }));
+    return write(transaction, state, unpack<Schedule>(snapshot) ?? { games: [], behindSince: [] });
   });
 }
 

@@ -9,7 +9,7 @@ export function pack(value: unknown): { packed: Buffer } {
   return { packed: gzipSync(JSON.stringify(value)) };
 }
 
-export function unpack<T>(snapshot: DocumentSnapshot, whenMissing: T): T {
-  const packed = snapshot.get('packed') as Buffer | undefined;
-  return packed ? (JSON.parse(gunzipSync(packed).toString()) as T) : whenMissing;
+export function unpack<T>(snapshot: DocumentSnapshot | undefined): T | undefined {
+  const packed = snapshot?.get('packed') as Buffer | undefined;
+  return packed && (JSON.parse(gunzipSync(packed).toString()) as T);
 }

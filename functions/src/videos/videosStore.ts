@@ -45,7 +45,7 @@ function videoDocuments(videos: Video[]): Map<string, object> {
 
 /** Every stored video, newest first, for one read. */
 export async function loadVideos(db: Firestore): Promise<Video[]> {
-  return unpack(await db.doc(STATE_PATH).get(), []);
+  return unpack(await db.doc(STATE_PATH).get()) ?? [];
 }
 
 /** Commits a reading whole. Resolves to how many videos are stored, and how many changed. */
@@ -57,7 +57,7 @@ export function saveVideos(
 ): Promise<{ videos: number; changes: number }> {
   return db.runTransaction(async (transaction) => {
     const state = await transaction.get(db.doc(STATE_PATH));
-    const known = unpack<Video[]>(state, []);
+    const known = unpack<Video[]>(state) ?? [];
     const videos = videosToKeep(known, reading, now);
     const changes = writeChanges(db, transaction, videoDocuments(known), videoDocuments(videos));
 

@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { AppText } from '../AppText';
 
+export const BIG_SCORE_HEIGHT = 70;
+
 interface BigScoreProps {
   score: number;
   /** The losing side's score recedes. */
@@ -42,8 +44,8 @@ export function BigScore({ score, lost }: BigScoreProps): ReactNode {
 
 const styles = StyleSheet.create({
   digits: {
-    fontSize: 64,
-    lineHeight: 70,
+    fontSize: 62,
+    lineHeight: BIG_SCORE_HEIGHT,
     fontWeight: '900',
     fontVariant: ['tabular-nums'],
     letterSpacing: -1.5,

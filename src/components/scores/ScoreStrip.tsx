@@ -7,11 +7,11 @@ import { scoresStrings as strings } from '@/i18n/en/scores';
 import { chooseWeek, followTeamGame, useIsStale, useScoresStore } from '@/store/scoresStore';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
 import { useNow } from '@/utils/useNow';
-import { useWhileVisible } from '@/utils/useWhileVisible';
+import { useWhileVisible } from '@/navigation/useWhileVisible';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { updatedLabel } from './gameTimes';
-import { spokenGame, statusLines } from './gameWords';
+import { statusLines } from './gameWords';
 import { LiveDot } from './LiveDot';
 import { TeamDisc } from './TeamDisc';
 import { useSides } from './useSides';
@@ -39,10 +39,8 @@ interface GameLineProps {
 function GameLine({ game, updated }: GameLineProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const sides = useSides(game);
-  const [away, home] = sides;
+  const [away, home] = useSides(game);
   const [main, detail] = statusLines(game);
-  const spoken = [spokenGame(game, sides), updated].filter(Boolean).join(', ');
 
   const openScores = (): void => {
     chooseWeek(weekKey(game));
@@ -50,8 +48,8 @@ function GameLine({ game, updated }: GameLineProps): ReactNode {
   };
 
   return (
-    <Touchable aria-label={strings.openScores(spoken)} onPress={openScores} style={styles.strip}>
-      <TeamDisc team={away} size={30} />
+    <Touchable accessibilityHint={strings.opensScores} onPress={openScores} style={styles.strip}>
+      <TeamDisc team={away} size={30} label={away.name} />
       {hasStarted(game) ? (
         <AppText variant="headline" {...ONE_LINE} style={styles.score}>
           {strings.score(away.score ?? 0, home.score ?? 0)}
@@ -61,7 +59,7 @@ function GameLine({ game, updated }: GameLineProps): ReactNode {
           {strings.at}
         </AppText>
       )}
-      <TeamDisc team={home} size={30} />
+      <TeamDisc team={home} size={30} label={home.name} />
 
       <View style={styles.status}>
         {updated ? (

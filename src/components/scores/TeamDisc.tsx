@@ -4,35 +4,28 @@ import { UNDECIDED_TEAM } from '@domain/scores/game';
 import { radius, themedStyles } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { isLight } from './isLight';
 import type { Side } from './useSides';
-
-const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
-/** Where black and white letters have the same contrast, of just over 4.5. */
-const EVEN_LUMINANCE = 0.179;
-
-function isLight(hex: string): boolean {
-  const luminance = LUMINANCE_WEIGHTS.reduce((sum, weight, index) => {
-    const channel = parseInt(hex.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return sum + weight * ((channel + 0.055) / 1.055) ** 2.4;
-  }, 0);
-  return luminance > EVEN_LUMINANCE;
-}
 
 interface TeamDiscProps {
   team: Pick<Side, 'abbreviation' | 'color'>;
   size: number;
   /** A white rim, for a dark ground. */
   ringed?: boolean;
+  /** For screen readers, where no text beside the disc names the team. */
+  label?: string;
 }
 
-export function TeamDisc({ team, size, ringed = false }: TeamDiscProps): ReactNode {
+export function TeamDisc({ team, size, ringed = false, label }: TeamDiscProps): ReactNode {
   const styles = useStyles();
   const { abbreviation, color } = team;
   const ink = isLight(color) ? 'stage' : 'onMasthead';
   const fontSize = (size * (ringed ? 0.84 : 0.96)) / Math.max(3, abbreviation.length);
   return (
     <View
-      aria-hidden
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
       style={[
         styles.disc,
         ringed && styles.ringed,

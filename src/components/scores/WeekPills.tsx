@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import type { WeekHeading } from '@domain/scores/weeks';
 import { scoresStrings as strings } from '@/i18n/en/scores';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
@@ -32,57 +32,58 @@ export function WeekPills({ weeks, selectedKey, currentKey, onSelect }: WeekPill
     setCentres((known) => ({ ...known, [key]: layout.x + layout.width / 2 }));
 
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      role="radiogroup"
-      aria-label={strings.weeks}
-      showsHorizontalScrollIndicator={false}
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-      style={styles.row}
-      contentContainerStyle={styles.pills}
-    >
-      {weeks.map(({ key, label }, index) => {
-        const selected = key === selectedKey;
-        const restingInk = key === currentKey ? 'brand' : 'muted';
-        return (
-          <Touchable
-            // A browser reports a new place only for a new pill, so one that moves is made anew.
-            key={`${index} ${key}`}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onSelect(key)}
-            onLayout={(event) => notePlace(key, event)}
-            style={[styles.pill, selected && styles.selected]}
-          >
-            <AppText variant="control" ink={selected ? 'onBrand' : restingInk}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <View style={styles.track}>
+      <ScrollView
+        ref={row}
+        horizontal
+        role="radiogroup"
+        aria-label={strings.weeks}
+        showsHorizontalScrollIndicator={false}
+        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+        style={styles.row}
+        contentContainerStyle={styles.pills}
+      >
+        {weeks.map(({ key, label }, index) => {
+          const selected = key === selectedKey;
+          const restingInk = key === currentKey ? 'brand' : 'muted';
+          return (
+            <Touchable
+              // A browser reports a new place only for a new pill, so one that moves is made anew.
+              key={`${index} ${key}`}
+              role="radio"
+              aria-checked={selected}
+              onPress={() => onSelect(key)}
+              onLayout={(event) => notePlace(key, event)}
+              style={styles.target}
+            >
+              <View style={[styles.pill, selected && styles.selected]}>
+                <AppText variant="control" ink={selected ? 'onBrand' : restingInk}>
+                  {label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  // A scroll view clips, so it reaches below the pills to hold their shadows.
-  row: { marginBottom: -spacing.lg },
-  pills: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 1,
-    paddingBottom: spacing.lg,
+  track: {
+    marginHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    boxShadow: colors.raisedEdge,
   },
+  row: { borderRadius: radius.pill },
+  pills: { flexGrow: 1, justifyContent: 'center' },
+  target: { minHeight: sizes.target, padding: spacing.xs, borderRadius: radius.pill },
   pill: {
-    minHeight: sizes.target,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
-    borderWidth: spacing.xs,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-    boxShadow: colors.cardEdge,
   },
   selected: { backgroundColor: colors.brand },
 }));

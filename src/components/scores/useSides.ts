@@ -1,7 +1,8 @@
 import { UNDECIDED_TEAM, type Game } from '@domain/scores/game';
 import { isSameTeam, leagueTeam } from '@domain/scores/teams';
 import { useCatalogueStore } from '@/store/catalogueStore';
-import { useColors, type Colors } from '@/theme';
+import { useColors } from '@/theme';
+import { discColor } from '@/theme/discColor';
 
 export interface Side {
   abbreviation: string;
@@ -15,13 +16,6 @@ export interface Side {
 
 export type Sides = [away: Side, home: Side];
 
-/** The same colour each time for a team that the league table lacks. */
-function spareColor(abbreviation: string, colors: Colors): string {
-  if (abbreviation === UNDECIDED_TEAM) return colors.outline;
-  const sum = [...abbreviation].reduce((total, letter) => total * 3 + letter.charCodeAt(0), 0);
-  return colors.discs[sum % colors.discs.length] ?? colors.discs[0];
-}
-
 /** A team is named by the team file, the provider, the league table or, last, its abbreviation. */
 export function useSides(game: Game): Sides {
   const colors = useColors();
@@ -32,10 +26,12 @@ export function useSides(game: Game): Sides {
     const score = game[`${side}Score`];
     const ours = team && isSameTeam(abbreviation, team.abbreviation) ? team : undefined;
     const listed = leagueTeam(abbreviation);
+    const spareColor =
+      abbreviation === UNDECIDED_TEAM ? colors.outline : discColor(abbreviation, colors);
     return {
       abbreviation,
       name: ours?.nickname ?? game[`${side}Name`] ?? listed?.nickname ?? abbreviation,
-      color: (ours ?? listed)?.color ?? spareColor(abbreviation, colors),
+      color: (ours ?? listed)?.color ?? spareColor,
       score,
       margin: (score ?? 0) - (game[`${other}Score`] ?? 0),
       ours: ours !== undefined,

@@ -3,8 +3,8 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { themedStyles } from '@/theme';
-import { openExternally } from '@/services/links';
-import { useWhileVisible } from '@/utils/useWhileVisible';
+import { openExternally } from '@/utils/links';
+import { useWhileVisible } from '@/navigation/useWhileVisible';
 import { playerOptions, playerScriptUrl, type EmbeddedPlayerProps } from './playerSetup';
 
 /** YouTube refuses a player with no Referer, and asks apps to send their id as its host. */

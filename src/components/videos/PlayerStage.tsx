@@ -6,7 +6,7 @@ import { watchUrl } from '@domain/videos/youTubeLinks';
 import { commonStrings } from '@/i18n/en/common';
 import { videosStrings as strings } from '@/i18n/en/videos';
 import { spacing, themedStyles } from '@/theme';
-import { openExternally } from '@/services/links';
+import { openExternally } from '@/utils/links';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { useScreenWidth } from '../CardGrid';

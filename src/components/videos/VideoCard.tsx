@@ -5,12 +5,11 @@ import type { Video } from '@domain/videos/video';
 import { watchUrl } from '@domain/videos/youTubeLinks';
 import { videosStrings as strings } from '@/i18n/en/videos';
 import { radius, spacing, themedStyles, typography } from '@/theme';
-import { timeAgo } from '@/utils/formatTime';
-import { openExternally } from '@/services/links';
-import { useNow } from '@/utils/useNow';
+import { openExternally } from '@/utils/links';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { cardStyle } from '../Surface';
+import { TimeAgo } from '../TimeAgo';
 import { Touchable } from '../Touchable';
 import { videoLength } from './videoLength';
 
@@ -25,14 +24,11 @@ export function VideoCard({ video, onPlay }: VideoCardProps): ReactNode {
   const styles = useStyles();
   const { id, title, channelName, thumbnailUrl, embeddable } = video;
   const length = videoLength(video);
-  const age = timeAgo(video.publishedAt, useNow());
   const live = video.broadcast === 'live';
   const minHeight = TITLE_LINES * typography.control.lineHeight * useWindowDimensions().fontScale;
-  const spoken = [title, channelName, age, length, !embeddable && strings.opensElsewhere];
 
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => (embeddable ? onPlay(id) : openExternally(watchUrl(id)))}
       style={styles.card}
     >
@@ -47,7 +43,7 @@ export function VideoCard({ video, onPlay }: VideoCardProps): ReactNode {
           />
         ) : null}
         {!embeddable && (
-          <View style={styles.outward}>
+          <View role="img" aria-label={strings.opensElsewhere} style={styles.outward}>
             <Icon name="arrow-up" size={14} ink="onMasthead" />
           </View>
         )}
@@ -71,7 +67,7 @@ export function VideoCard({ video, onPlay }: VideoCardProps): ReactNode {
           {channelName}
         </AppText>
         <AppText variant="detail" ink="muted" numberOfLines={1}>
-          {age}
+          <TimeAgo time={video.publishedAt} />
         </AppText>
       </View>
     </Touchable>

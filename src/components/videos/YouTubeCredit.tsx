@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GOOGLE_PRIVACY_URL, YOUTUBE_TERMS_URL } from '@domain/videos/youTubeLinks';
 import { videosStrings as strings } from '@/i18n/en/videos';
 import { sizes, spacing } from '@/theme';
-import { openExternally } from '@/services/links';
+import { openExternally } from '@/utils/links';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';

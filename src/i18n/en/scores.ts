@@ -32,7 +32,7 @@ export const scoresStrings = {
   awaitingTime: 'Kickoff time to be announced',
   kickoffIn: (count: number, unit: 'day' | 'hour' | 'minute'): string =>
     `Kickoff in ${counted(count, unit)}`,
-  openScores: (game: string): string => `${game}. Open Scores`,
+  opensScores: 'Opens Scores',
 
   absence: {
     bye: { title: 'Bye week', hint: (team: string): string => `The ${team} have this week off.` },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { explainAbsence, pinTeamGame } from '@domain/scores/weeks';
+import { pinTeamGame } from '@domain/scores/weeks';
 import { CardGrid } from '@/components/CardGrid';
 import { IconButton } from '@/components/IconButton';
-import { InlineNotice } from '@/components/InlineNotice';
 import { Masthead } from '@/components/Masthead';
 import { MastheadScreen } from '@/components/MastheadScreen';
+import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { AbsenceCard } from '@/components/scores/AbsenceCard';
 import { GameCard } from '@/components/scores/GameCard';
@@ -63,20 +63,20 @@ export function ScoresScreen(): ReactNode {
         )}
       </Masthead>
       {week ? (
-        <>
-          {status?.fault && <InlineNotice icon="time-outline" message={strings.delayed} />}
-          {status?.offSeason && (
-            <InlineNotice tone="brand" icon="sunny-outline" message={strings.offSeason} />
-          )}
+        <View style={styles.lead}>
+          {status?.fault && <Notice tone="warning" message={strings.delayed} />}
+          {status?.offSeason && <Notice tone="brand" icon="sunny" message={strings.offSeason} />}
           {pinned ? (
             <TeamGameCard key={pinned.id} game={pinned} stale={stale} />
           ) : (
-            <AbsenceCard absence={explainAbsence(week)} />
+            <AbsenceCard week={week} />
           )}
-          <View style={styles.section}>
-            {others.length > 0 && <SectionHeading title={strings.otherGames} />}
-          </View>
-        </>
+          {others.length > 0 && (
+            <View style={styles.section}>
+              <SectionHeading title={strings.otherGames} />
+            </View>
+          )}
+        </View>
       ) : (
         <NoScores loading={week === undefined} fault={status?.fault} />
       )}
@@ -97,5 +97,6 @@ export function ScoresScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  section: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  lead: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  section: { marginTop: spacing.sm },
 });

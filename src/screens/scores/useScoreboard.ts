@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { ScoresStatus } from '@domain/scores/status';
 import type { Week, WeekHeading } from '@domain/scores/weeks';
 import { chooseWeek, followScores, followWeek, useScoresStore } from '@/store/scoresStore';
-import { useWhileVisible } from '@/utils/useWhileVisible';
+import { useWhileVisible } from '@/navigation/useWhileVisible';
 
 interface Scoreboard {
   status: ScoresStatus | null | undefined;

@@ -18,7 +18,7 @@ import { videosStrings as strings } from '@/i18n/en/videos';
 import type { ScreenProps } from '@/navigation/routes';
 import { findVideo, listedVideo, useVideosStore, type VideoLookup } from '@/store/videosStore';
 import { spacing } from '@/theme';
-import { openExternally } from '@/services/links';
+import { openExternally } from '@/utils/links';
 
 const SUGGESTIONS = 12;
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { InlineNotice } from '@/components/InlineNotice';
 import { MarkLoader } from '@/components/MarkLoader';
 import { Masthead } from '@/components/Masthead';
 import { MastheadScreen } from '@/components/MastheadScreen';
 import { SkeletonCards } from '@/components/SkeletonCards';
+import { RetryNotice } from '@/components/videos/RetryNotice';
 import { VideoGrid } from '@/components/videos/VideoGrid';
 import { YouTubeCredit } from '@/components/videos/YouTubeCredit';
 import { commonStrings } from '@/i18n/en/common';
@@ -20,7 +20,7 @@ import {
   loadMoreVideos,
   useVideosStore,
 } from '@/store/videosStore';
-import { useWhileVisible } from '@/utils/useWhileVisible';
+import { useWhileVisible } from '@/navigation/useWhileVisible';
 
 /** A retry that changes nothing on screen must still be seen to have happened. */
 async function retry(): Promise<void> {
@@ -82,18 +82,14 @@ export function VideosScreen({ navigation }: ScreenProps<'Videos'>): ReactNode {
         ListHeaderComponent={
           <>
             <Masthead title={screenTitles.Videos} subtitle={strings.subtitle(team?.nickname)} />
-            {listed && areUnavailable(state) && (
-              <InlineNotice icon="refresh" message={strings.unavailable} onPress={retry} />
-            )}
+            {listed && areUnavailable(state) && <RetryNotice onRetry={retry} />}
           </>
         }
         ListEmptyComponent={NoVideos}
         ListFooterComponent={
           <>
             {paging === 'loading' && <MarkLoader size={28} />}
-            {paging === 'failed' && (
-              <InlineNotice icon="refresh" message={strings.unavailable} onPress={loadMoreVideos} />
-            )}
+            {paging === 'failed' && <RetryNotice onRetry={loadMoreVideos} />}
             {listed && <YouTubeCredit />}
           </>
         }
