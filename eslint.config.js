@@ -20,9 +20,8 @@ const BACKEND_ACCESS = {
   allowTypeImports: true,
 };
 const ONE_WAY = 'Imports run one way: screens and components → stores → services → firebase.';
-// A store may ask for a screen, and a view may open a link, since neither holds any state.
+// A store may ask for a screen through rootNavigation, which imports none.
 const VIEWS = 'screens|components|navigation(?!/rootNavigation)';
-const SERVICES = 'services(?!/links)';
 
 const forbid = (files, ...patterns) => ({
   files,
@@ -70,7 +69,7 @@ module.exports = defineConfig([
   }),
   forbid(['src/**'], SERVER, BACKEND_ACCESS),
   forbid(['src/{screens,components,navigation}/**'], SERVER, BACKEND_ACCESS, {
-    ...layer(SERVICES, ONE_WAY),
+    ...layer('services', ONE_WAY),
     allowTypeImports: true,
   }),
   forbid(['src/store/**'], SERVER, BACKEND_ACCESS, layer(VIEWS, ONE_WAY)),

@@ -36,7 +36,8 @@ export async function startService(options: ServiceOptions): Promise<Service> {
   });
   const ended = once(child, 'exit');
   beforeExit(async () => {
-    child.kill('SIGTERM');
+    // The whole group, or the Firebase CLI would wait for each running function to finish.
+    if (child.pid && child.exitCode === null && !child.signalCode) process.kill(-child.pid);
     await ended;
   });
 

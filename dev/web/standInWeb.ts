@@ -1,7 +1,6 @@
 import express, { type Express, type RequestHandler } from 'express';
 import { accountsRoutes } from '../accounts/routes';
 import { fromRoot } from '../backend/paths';
-import { mediaRoutes } from '../media/routes';
 import { newsRoutes } from '../news/routes';
 import { purchasesRoutes } from '../purchases/routes';
 import { pushRoutes } from '../push/routes';
@@ -25,7 +24,6 @@ export function standInWeb(context: StandInContext): Express {
   return express()
     .use(allowOtherOrigins)
     .use('/accounts', accountsRoutes(context))
-    .use('/media', mediaRoutes(context))
     .use('/news', newsRoutes(context))
     .use('/purchases', purchasesRoutes(context))
     .use('/push', pushRoutes(context))

@@ -22,15 +22,17 @@ export async function triggersSettled(): Promise<void> {
   await standIn('POST', '/harness/settled');
 }
 
-/** Empties Firestore, Auth and the stand-in web, once the last test's triggers have run. */
+/** Empties Firestore, Auth and the stand-in web, and leaves no trigger running. */
 export async function wipe(): Promise<void> {
-  await triggersSettled();
   const project = `/emulator/v1/projects/${PROJECT_ID}`;
-  await Promise.all([
-    send('DELETE', urlOf('firestore', `${project}/databases/(default)/documents`)),
-    isRunning('auth') && send('DELETE', urlOf('auth', `${project}/accounts`)),
-    standIn('POST', '/harness/reset'),
-  ]);
+  await triggersSettled();
+  // The emulator fires a trigger for each document that it removes, and a trigger may write.
+  do {
+    await send('DELETE', urlOf('firestore', `${project}/databases/(default)/documents`));
+    await triggersSettled();
+  } while ((await wiredDb().listCollections()).length > 0);
+  if (isRunning('auth')) await send('DELETE', urlOf('auth', `${project}/accounts`));
+  await standIn('POST', '/harness/reset');
 }
 
 /** Runs a scheduled function, such as `pollNews`, to its end. */
