@@ -2,6 +2,9 @@ import { deviceStorage } from './deviceStorage';
 import type { LineStorage } from './LineStorage';
 import { encodeRecord, headOf, recordDecoder, type StoredSpec } from './records';
 
+/** A large collection is read in parts, which leaves room to draw in between. */
+const SHARDS_AT_ONCE = 16;
+
 interface CollectionSpec<T> extends StoredSpec<T> {
   /**
    * How many keys the entries are spread over; part of the stored format. One key for all would
@@ -41,13 +44,16 @@ export function storedCollection<T>(
 
     async readAll() {
       const entries = new Map<string, T>();
-      const names = shards === 1 ? [`${name}/0`] : await storage.names(kind, `${name}/`);
-      // One shard at a time, so that a large collection never holds up a frame.
-      for (const shard of names) {
+      const unread =
+        shards > SHARDS_AT_ONCE
+          ? await storage.names(kind, `${name}/`)
+          : Array.from({ length: shards }, (_, index) => `${name}/${index}`);
+      const readShard = async (shard: string): Promise<void> => {
         for (const record of (await storage.read(kind, shard)).map(decode)) {
           if (record) entries.set(record.id, record.value);
         }
-      }
+      };
+      while (unread.length > 0) await Promise.all(unread.splice(0, SHARDS_AT_ONCE).map(readShard));
       return entries;
     },
 
