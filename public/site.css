@@ -32,7 +32,11 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.55 system-ui,
+    1rem/1.55 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
     sans-serif;
   overflow-wrap: break-word;
 }

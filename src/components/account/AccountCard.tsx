@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { InitialsDisc } from '../InitialsDisc';
+import { Notice } from '../Notice';
 import { Surface } from '../Surface';
 import { RenameForm } from './RenameForm';
 
@@ -80,17 +81,7 @@ function Profile({ user }: ProfileProps): ReactNode {
         )}
       </View>
       {pausedUntil ? (
-        <View style={[styles.row, styles.notice]}>
-          <Icon name="pause-circle" ink="warning" />
-          <View style={styles.words}>
-            <AppText variant="control" ink="warning">
-              {libraryStrings.paused(pausedUntil)}
-            </AppText>
-            <AppText variant="detail" ink="warning">
-              {accountStrings.suspensionDetail}
-            </AppText>
-          </View>
-        </View>
+        <Notice tone="warning" icon="pause-circle" message={libraryStrings.paused(pausedUntil)} />
       ) : null}
     </>
   );
@@ -108,5 +99,4 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.brandTint,
   },
-  notice: { padding: spacing.md, borderRadius: radius.field, backgroundColor: colors.warningTint },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { accountStrings, signInStrings } from '@/i18n/en/accounts';
 import { chooseName } from '@/store/accountActions';
 import { sizes, spacing } from '@/theme';
@@ -35,33 +35,43 @@ export function NameStep(): ReactNode {
         }}
         onSubmitEditing={submit}
       />
-      <Touchable
-        role="checkbox"
-        aria-checked={accepts}
-        onPress={() => setAccepts(!accepts)}
-        style={styles.terms}
-      >
-        <Icon name={accepts ? 'checkbox' : 'square-outline'} size={26} ink="brand" />
-        <AppText style={styles.termsLabel}>{signInStrings.acceptTerms}</AppText>
-      </Touchable>
+      <View style={styles.termsRow}>
+        <Touchable
+          role="checkbox"
+          aria-checked={accepts}
+          onPress={() => setAccepts(!accepts)}
+          style={styles.terms}
+        >
+          <Icon name={accepts ? 'checkbox' : 'square-outline'} size={26} ink="brand" />
+          <AppText style={styles.termsLabel}>{signInStrings.acceptTerms}</AppText>
+        </Touchable>
+        <Button
+          role="link"
+          variant="plain"
+          compact
+          label={signInStrings.read}
+          aria-label={signInStrings.readTerms}
+          onPress={() => openSitePage('terms')}
+        />
+      </View>
       <Button
         label={signInStrings.finish}
         disabled={!accepts}
         busy={busy || saved}
         onPress={submit}
       />
-      <Button
-        role="link"
-        variant="plain"
-        compact
-        label={signInStrings.readTerms}
-        onPress={() => openSitePage('terms')}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  termsRow: { flexDirection: 'row', alignItems: 'center' },
+  terms: {
+    flex: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   termsLabel: { flex: 1 },
 });

@@ -28,7 +28,8 @@ export const signInStrings = {
   nameTitle: 'Pick your name',
   nameReason: 'Fans see it beside your comments. They never see your e-mail.',
   acceptTerms: 'I accept the community terms',
-  readTerms: 'Read the terms',
+  read: 'Read',
+  readTerms: 'Read the community terms',
   finish: 'Create account',
 };
 
@@ -39,10 +40,9 @@ export const accountStrings = {
   nameLabel: 'Display name',
   nameHint: `${MIN_NAME_LENGTH} to ${MAX_NAME_LENGTH} characters. You can change it later.`,
   rename: 'Change display name',
-  renameHint: 'Earlier comments keep the name they were posted under.',
+  renameHint: 'Earlier comments keep your old name.',
   save: 'Save',
   renamed: 'Name changed',
-  suspensionDetail: 'You can still read, watch and follow the scores.',
 
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
