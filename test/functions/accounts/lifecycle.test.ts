@@ -4,6 +4,7 @@ import { DAY } from '@domain/time';
 import { completeProfile } from '../../../functions/src/accounts/completeProfile';
 import { deleteAccount } from '../../../functions/src/accounts/deleteAccount';
 import { eraseAccount } from '../../../functions/src/accounts/eraseAccount';
+import { accountRecipient } from '../../../functions/src/push/recipient';
 import { accountsServer, EMAIL } from './accountsServer';
 
 describe.concurrent('signing in', () => {
@@ -80,6 +81,9 @@ describe.concurrent('deleting an account', () => {
     for (const id of [uid, other]) {
       for (const list of lists) batch.set(db.doc(`users/${id}/${list}/item`), {});
       batch.set(db.doc(`comments/${id}`), { authorId: id, authorName: 'Fan', body: 'Hail' });
+      batch.set(db.doc(`feedback/${id}`), { userId: id });
+      batch.set(db.doc(`purchases/${id}`), { userId: id });
+      batch.set(accountRecipient(db, id), { userId: id });
     }
     await batch.commit();
 
@@ -93,6 +97,10 @@ describe.concurrent('deleting an account', () => {
     expect((await auth.listUsers()).users.map((user) => user.uid)).toEqual([other]);
     expect((await db.collection('users').listDocuments()).map(({ id }) => id)).toEqual([other]);
     expect(await db.doc(`users/${other}`).listCollections()).toHaveLength(lists.length);
+    for (const name of ['feedback', 'purchases', 'recipients']) {
+      const { docs } = await db.collection(name).get();
+      expect(docs.map((doc) => doc.get('userId'))).toEqual([other]);
+    }
     const [blanked, kept] = await db.getAll(db.doc(`comments/${uid}`), db.doc(`comments/${other}`));
     expect(blanked.data()).toEqual({ authorId: '', authorName: '', body: '', status: 'deleted' });
     expect(kept.get('body')).toBe('Hail');
