@@ -19,3 +19,7 @@ export function savedStory(number: number): SavedStory {
     publishedAt: savedAt,
   };
 }
+
+export function savedStories(count: number): SavedStory[] {
+  return Array.from({ length: count }, (_, number) => savedStory(number));
+}
