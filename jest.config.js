@@ -6,7 +6,7 @@ const project = (platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   // These packages ship code that Node cannot run as it is.
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|@?firebase|stemmer)',
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|react-freeze|standard-navigation|@shopify|@gorhom|@?firebase|stemmer)',
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.js'],
