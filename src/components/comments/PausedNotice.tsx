@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commentStrings } from '@/i18n/en/community';
 import { libraryStrings } from '@/i18n/en/library';
 import { useDraft } from '@/store/draftStore';
-import { radius, spacing, themedStyles } from '@/theme';
+import { spacing } from '@/theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Notice } from '../Notice';
 
 interface PausedNoticeProps {
   clusterId: string;
@@ -14,37 +14,23 @@ interface PausedNoticeProps {
 
 /** Stands in the composer's place during a suspension. */
 export function PausedNotice({ clusterId, until }: PausedNoticeProps): ReactNode {
-  const styles = useStyles();
   const draft = useDraft(clusterId).trim();
   return (
-    <View style={styles.notice}>
-      <Icon name="pause-circle" ink="warning" />
-      <View style={styles.words}>
-        <AppText variant="strong" ink="warning">
-          {libraryStrings.paused(until)}
-        </AppText>
-        <AppText variant="detail" ink="warning">
-          {commentStrings.pausedHint}
-        </AppText>
-        {draft ? (
-          <AppText variant="detailStrong" ink="warning" numberOfLines={2}>
-            {commentStrings.keptDraft(draft)}
-          </AppText>
-        ) : null}
-      </View>
+    <View style={styles.paused}>
+      <Notice tone="warning" icon="pause-circle" message={libraryStrings.paused(until)} />
+      <AppText
+        variant="detail"
+        ink="muted"
+        numberOfLines={draft ? 2 : undefined}
+        style={styles.hint}
+      >
+        {draft ? commentStrings.keptDraft(draft) : commentStrings.pausedHint}
+      </AppText>
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  notice: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    marginVertical: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.warningTint,
-  },
-  words: { flex: 1, gap: spacing.xxs },
-}));
+const styles = StyleSheet.create({
+  paused: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  hint: { paddingHorizontal: spacing.xs },
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { TAG_TYPES } from '@domain/tags';
 import { settleComment, settleTag } from '../../../functions/src/community/counts';
@@ -20,6 +21,13 @@ let db: Firestore;
 async function freshStory() {
   db = isolatedDb();
   await addStory(db);
+}
+
+/** As Cloud Functions does, runs a trigger again if it lost the contest for a document. */
+async function deliver(trigger: () => Promise<void>): Promise<void> {
+  await trigger().catch((error) =>
+    error.code === GrpcStatus.ABORTED ? deliver(trigger) : Promise.reject(error),
+  );
 }
 
 beforeEach(freshStory);
@@ -77,15 +85,12 @@ describe('counts', () => {
   });
 
   test('300 fans tagging and commenting on one story at once leave exact counts', async () => {
-    await Promise.all(
-      Array.from({ length: 300 }, async (_, index) => {
-        const fan = `fan${index}`;
-        await Promise.all([
-          addComment(db, fan, { authorId: fan }).then(() => settleComment(db, fan, now)),
-          setTag(db, fan, TAG_TYPES[index % 5]!).then(() => settleTag(db, `story_${fan}`)),
-        ]);
-      }),
-    );
+    const fans = Array.from({ length: 300 }, (_, index) => `fan${index}`);
+    const triggers = fans.flatMap((fan, index) => [
+      addComment(db, fan, { authorId: fan }).then(() => () => settleComment(db, fan, now)),
+      setTag(db, fan, TAG_TYPES[index % 5]!).then(() => () => settleTag(db, `story_${fan}`)),
+    ]);
+    await pMap(triggers, deliver, { concurrency: 16 });
     expect(await countsOf(db)).toEqual({
       commentCount: 300,
       tagCounts: { like: 60, must_read: 60, rumor: 60, biased: 60, outdated: 60 },
