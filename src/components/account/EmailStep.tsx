@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { EmailSchema } from '@domain/accounts/signIn';
 import { signInStrings } from '@/i18n/en/accounts';
@@ -8,7 +8,7 @@ import { openSitePage } from '@/utils/links';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { StepIntro } from './StepIntro';
-import { useAttempt } from './useAttempt';
+import { useFieldAttempt } from './useAttempt';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -17,11 +17,10 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
   const reason = useSessionStore(({ waiting }) => waiting?.reason ?? signInStrings.defaultReason);
-  const [email, setEmail] = useState(initialEmail);
-  const { busy, error, clearError, run } = useAttempt();
+  const { field, busy, run } = useFieldAttempt(initialEmail);
 
   const submit = async (): Promise<void> => {
-    if (await run(() => sendCode(email))) onSent(v.parse(EmailSchema, email));
+    if (await run(() => sendCode(field.value))) onSent(v.parse(EmailSchema, field.value));
   };
 
   return (
@@ -31,12 +30,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
         label={signInStrings.emailLabel}
         placeholder={signInStrings.emailPlaceholder}
         hint={signInStrings.emailHint}
-        error={error}
-        value={email}
-        onChangeText={(text) => {
-          setEmail(text);
-          clearError();
-        }}
+        {...field}
         onSubmitEditing={submit}
         inputMode="email"
         autoComplete="email"

@@ -10,31 +10,21 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { NameField } from './NameField';
 import { StepIntro } from './StepIntro';
-import { useAttempt } from './useAttempt';
+import { useFieldAttempt } from './useAttempt';
 
 export function NameStep(): ReactNode {
-  const [name, setName] = useState('');
   const [accepts, setAccepts] = useState(false);
   const [saved, setSaved] = useState(false);
-  const { busy, error, clearError, run } = useAttempt();
+  const { field, busy, run } = useFieldAttempt('');
 
   const submit = async (): Promise<void> => {
-    if (accepts && (await run(() => chooseName(name)))) setSaved(true);
+    if (accepts && (await run(() => chooseName(field.value)))) setSaved(true);
   };
 
   return (
     <>
       <StepIntro title={signInStrings.nameTitle} sentence={signInStrings.nameReason} />
-      <NameField
-        hint={accountStrings.nameHint}
-        error={error}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          clearError();
-        }}
-        onSubmitEditing={submit}
-      />
+      <NameField hint={accountStrings.nameHint} {...field} onSubmitEditing={submit} />
       <View style={styles.termsRow}>
         <Touchable
           role="checkbox"

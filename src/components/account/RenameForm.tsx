@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { User } from '@domain/accounts/user';
 import { accountStrings } from '@/i18n/en/accounts';
@@ -8,7 +8,7 @@ import { showToast } from '@/store/toastStore';
 import { spacing } from '@/theme';
 import { Button } from '../Button';
 import { NameField } from './NameField';
-import { useAttempt } from './useAttempt';
+import { useFieldAttempt } from './useAttempt';
 
 interface RenameFormProps {
   user: User;
@@ -16,27 +16,17 @@ interface RenameFormProps {
 }
 
 export function RenameForm({ user, onClose }: RenameFormProps): ReactNode {
-  const [name, setName] = useState(user.displayName);
-  const { busy, error, clearError, run } = useAttempt();
+  const { field, busy, run } = useFieldAttempt(user.displayName);
 
   const submit = async (): Promise<void> => {
-    if (!(await run(() => changeName(user.id, name)))) return;
+    if (!(await run(() => changeName(user.id, field.value)))) return;
     showToast(accountStrings.renamed);
     onClose();
   };
 
   return (
     <>
-      <NameField
-        hint={accountStrings.renameHint}
-        error={error}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          clearError();
-        }}
-        onSubmitEditing={submit}
-      />
+      <NameField hint={accountStrings.renameHint} {...field} onSubmitEditing={submit} />
       <View style={styles.buttons}>
         <Button variant="plain" compact label={commonStrings.cancel} onPress={onClose} />
         <Button

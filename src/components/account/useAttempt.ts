@@ -29,3 +29,20 @@ export function useAttempt(): Attempt {
   };
   return { busy, error, run, clearError: () => setError(null) };
 }
+
+interface Field {
+  value: string;
+  error: string | null;
+  onChangeText: (text: string) => void;
+}
+
+/** An attempt with one text field, whose error goes when the fan types again. */
+export function useFieldAttempt(initial: string): Attempt & { field: Field } {
+  const attempt = useAttempt();
+  const [value, setValue] = useState(initial);
+  const onChangeText = (text: string): void => {
+    setValue(text);
+    attempt.clearError();
+  };
+  return { ...attempt, field: { value, error: attempt.error, onChangeText } };
+}
