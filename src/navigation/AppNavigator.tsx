@@ -1,20 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { commonStrings } from '@/i18n/en/common';
 import { screenTitles } from '@/i18n/en/navigation';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { darkColors, useColors, type Colors } from '@/theme';
 import { linking } from './linking';
+import { Panes } from './PaneNavigator';
 import { rootNavigation } from './rootNavigation';
-import type { RootParams, TabParams } from './routes';
+import type { TabParams } from './routes';
 import { TabFrame, type TabFrameProps } from './TabFrame';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
-const Root = createNativeStackNavigator<RootParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
 function navigationTheme(colors: Colors): Theme {
@@ -61,19 +59,14 @@ export function AppNavigator(): ReactNode {
         formatter: (options) => [options?.title, commonStrings.appName].filter(Boolean).join(' · '),
       }}
     >
-      <Root.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children, navigation }) => (
-          <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
-        )}
-      >
-        <Root.Screen name="Tabs" component={AppTabs} />
-        <Root.Screen
+      <Panes.Navigator>
+        <Panes.Screen name="Tabs" component={AppTabs} />
+        <Panes.Screen
           name="SignIn"
           component={SignInScreen}
           options={{ title: screenTitles.SignIn, animation: 'slide_from_bottom' }}
         />
-      </Root.Navigator>
+      </Panes.Navigator>
     </NavigationContainer>
   );
 }

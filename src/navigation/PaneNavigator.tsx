@@ -1,7 +1,6 @@
 import {
   createNavigatorFactory,
   StackRouter,
-  useIsFocused,
   useNavigationBuilder,
   type NavigationAction,
   type ParamListBase,
@@ -12,7 +11,6 @@ import {
   type TypedNavigator,
 } from '@react-navigation/native';
 import {
-  NativeStackView,
   type NativeStackNavigationEventMap,
   type NativeStackNavigationOptions,
   type NativeStackNavigatorProps,
@@ -20,8 +18,10 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { sizes, themedStyles, useLayout } from '@/theme';
 import { BesideListContext, OpenClusterContext, ShownListContext } from './paneContexts';
+import { StackView } from './StackView';
 
 type StackState = StackNavigationState<ParamListBase>;
 
@@ -42,7 +42,9 @@ function fromTheActingScreen<Action extends NavigationAction>(
 }
 
 type PaneNavigatorProps = NativeStackNavigatorProps & {
-  isList: (routeName: string) => boolean;
+  /** False while another tab or Sign-in covers it. */
+  shown?: boolean;
+  isList?: (routeName: string) => boolean;
   /** Fills the second pane while nothing is open. Without it there is one pane. */
   placeholder?: (listName?: string) => ReactNode;
 };
@@ -51,17 +53,28 @@ type PaneNavigatorProps = NativeStackNavigatorProps & {
  * A native stack that a tablet draws as two panes. Its state is the same in either layout, so
  * rotating or resizing keeps the list and the open article.
  */
-function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps): ReactNode {
+function PaneNavigator({
+  shown = true,
+  isList = () => false,
+  placeholder,
+  ...options
+}: PaneNavigatorProps): ReactNode {
   const styles = useStyles();
   const layout = useLayout();
-  const tabShown = useIsFocused();
   const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
     StackState,
     StackRouterOptions,
     StackActionHelpers<ParamListBase>,
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
-  >(StackRouter, { ...options, UNSTABLE_router: fromTheActingScreen });
+  >(StackRouter, {
+    ...options,
+    screenOptions: { headerShown: false },
+    screenLayout: (screen) => (
+      <ScreenBoundary navigation={screen.navigation}>{screen.children}</ScreenBoundary>
+    ),
+    UNSTABLE_router: fromTheActingScreen,
+  });
 
   const split = layout !== 'phone' && placeholder !== undefined;
   const lastList = state.routes.findLastIndex(({ name }) => isList(name));
@@ -70,7 +83,8 @@ function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps):
   const opened = besideRoutes[0]?.params as { clusterId?: string } | undefined;
 
   const stackOf = (routes: StackState['routes']): ReactNode => (
-    <NativeStackView
+    <StackView
+      shown={shown}
       state={{ ...state, routes, index: routes.length - 1 }}
       navigation={navigation}
       descriptors={descriptors}
@@ -82,7 +96,7 @@ function PaneNavigator({ isList, placeholder, ...options }: PaneNavigatorProps):
     <View style={styles.panes}>
       <View style={split ? [styles.list, styles[layout]] : styles.fill}>
         <OpenClusterContext value={opened?.clusterId}>
-          <ShownListContext value={split && tabShown ? listRoutes.at(-1)?.key : undefined}>
+          <ShownListContext value={split && shown ? listRoutes.at(-1)?.key : undefined}>
             {stackOf(listRoutes)}
           </ShownListContext>
         </OpenClusterContext>
@@ -105,7 +119,7 @@ type PaneTypes = Omit<NativeStackTypeBag<ParamListBase, undefined>, 'Navigator'>
 export const Panes: TypedNavigator<PaneTypes> = createNavigatorFactory(PaneNavigator)();
 
 const useStyles = themedStyles((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   fill: { flex: 1 },
   list: { borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   tabletNarrow: { width: sizes.narrowListPane },

@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { StatusBarGround } from '@/components/StatusBarGround';
 import { navigationStrings as strings, screenTitles } from '@/i18n/en/navigation';
 import { Panes } from './PaneNavigator';
@@ -31,12 +31,9 @@ interface TabStackProps {
 export function TabStack({ tab }: TabStackProps): ReactNode {
   return (
     <Panes.Navigator
+      shown={useIsFocused()}
       isList={isList}
       placeholder={tab.twoPanes && placeholder}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children, navigation }) => (
-        <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
-      )}
     >
       {tab.screens.map((name) => (
         <Panes.Screen

@@ -37,7 +37,7 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 export type TabName = 'FeedTab' | 'MyFeedTab' | 'ScoresTab' | 'VideosTab' | 'MoreTab';
 export type TabParams = Record<TabName, NavigatorScreenParams<ScreenParams> | undefined>;
 
-export type RootParams = {
+type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SignIn: undefined;
 };

@@ -36,7 +36,6 @@ export function StorylineCard({ topStory }: StorylineCardProps): ReactNode {
         <RelatedHeadline key={story.cluster.id} story={story} />
       ))}
       <Touchable
-        aria-label={feedStrings.timelineOf(name)}
         onPress={() => navigation.navigate('Storyline', { storylineId: id })}
         style={[styles.row, styles.timeline]}
       >

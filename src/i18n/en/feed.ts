@@ -35,7 +35,6 @@ export const feedStrings = {
   coverage: (stories: number, sources: number): string =>
     `${counted(stories, 'story', 'stories')} from ${counted(sources, 'source')}`,
   timeline: 'Timeline',
-  timelineOf: (subject: string): string => `Timeline: ${subject}`,
   storylineGone: 'This storyline has wound down',
   storylineGoneHint: 'Its stories are still in the Feed, and Search finds them.',
 
