@@ -37,13 +37,14 @@ export function pushServer(db = isolatedDb()) {
 
   /** Signed-out fans with breaking news on, whose tokens are `fan-0`, `fan-1` and so on. */
   async function registerCrowd(size: number) {
-    const batch = db.batch();
+    const writer = db.bulkWriter({ throttling: false });
     for (let index = 0; index < size; index++) {
       const device = { installId: `install-${index}`, token: `fan-${index}`, breaking: true };
       const recipient = { devices: [device], interests: interestsOf(), ledger: {} };
-      batch.set(installRecipient(db, device.installId), storedRecipient(recipient, NOW));
+      void writer.set(installRecipient(db, device.installId), storedRecipient(recipient, NOW));
+      if (index % 1000 === 999) await writer.flush();
     }
-    await batch.commit();
+    await writer.close();
   }
 
   /** Plans a story's alert, a breaking one unless `cause` differs, and resolves to its pages. */
