@@ -3,7 +3,7 @@ import { urlOf } from './backend';
 
 const ACTION_TIMEOUT_MS = 30_000;
 
-export const SCREENS = {
+const SCREENS = {
   phone: { width: 390, height: 844 },
   smallPhone: { width: 320, height: 568 },
   tablet: { width: 1180, height: 820 },
