@@ -2,19 +2,18 @@ import { compareText } from '../text';
 import { HOUR } from '../time';
 import { gistsContradict, titlesContradict } from './contradiction';
 import type { Reading } from './reading/titles';
-import { SimilarityIndex } from './similarity';
+import { type RankedSet, SimilarityIndex } from './similarity';
 import type { HeadlineCluster } from './types';
 
 export const CLUSTER_WINDOW = 48 * HOUR;
 /** Yesterday's injury report is not today's, and a day-old echo has become a story of its own. */
 const DAILY_WINDOW = 12 * HOUR;
 /** A vague title is taken for a piece of news only while that is fresh. */
-
 const HINT_WINDOW = 2 * HOUR;
 
 /** These two bound the work for one title, however many share its fact. */
 const MAX_WITNESSES = 6;
-const MAX_TRIES_PER_KEY = 20;
+const MAX_TRIES_PER_KEY = 8;
 
 interface OpenCluster {
   id: string;
@@ -22,8 +21,12 @@ interface OpenCluster {
   /** Its earliest titles, none of which a newcomer may contradict. */
   witnesses: Reading[];
   /** The first of its titles to state a fact. */
-  report?: Reading;
+  report: Reading | undefined;
   keys: string[];
+}
+
+function emptyCluster(id: string, startedAt: number): OpenCluster {
+  return { id, startedAt, witnesses: [], report: undefined, keys: [] };
 }
 
 function latestFirst(a: OpenCluster, b: OpenCluster): number {
@@ -52,8 +55,25 @@ class OpenClusters {
     this.byWords = new SimilarityIndex(readings.map(({ words }) => words));
   }
 
-  add(cluster: OpenCluster, reading: Reading): void {
-    const { gist, words } = reading;
+  restore(cluster: OpenCluster, reading: Reading): void {
+    this.add(cluster, reading, this.byWords.rank(reading.words));
+  }
+
+  /** Adds a title to the cluster that it belongs in, or founds one. */
+  place(reading: Reading): OpenCluster {
+    const words = this.byWords.rank(reading.words);
+    const cluster =
+      this.withSameFact(reading) ??
+      this.withSimilarWords(reading, words) ??
+      this.withSameHint(reading) ??
+      emptyCluster(reading.headline.id, reading.time);
+    this.add(cluster, reading, words);
+    return cluster;
+  }
+
+  private add(cluster: OpenCluster, reading: Reading, words: RankedSet): void {
+    const { gist } = reading;
+    // Only the lead's words count, so that titles cannot drift away from it one by one.
     if (cluster.witnesses.length === 0) this.byWords.add(words, cluster);
     if (cluster.witnesses.length < MAX_WITNESSES) cluster.witnesses.push(reading);
     // News must not be buried under a title that did not report it.
@@ -65,12 +85,6 @@ class OpenClusters {
     for (const hint of gist.hints) this.file(cluster, hint);
   }
 
-  find(reading: Reading): OpenCluster | undefined {
-    return (
-      this.withSameFact(reading) ?? this.withSimilarWords(reading) ?? this.withSameHint(reading)
-    );
-  }
-
   private withSameFact(reading: Reading): OpenCluster | undefined {
     const fact = reading.gist?.fact;
     if (!fact) return undefined;
@@ -80,21 +94,24 @@ class OpenClusters {
     );
   }
 
-  private withSimilarWords(reading: Reading): OpenCluster | undefined {
-    return [...this.byWords.similarTo(reading.words)]
+  private withSimilarWords(reading: Reading, words: RankedSet): OpenCluster | undefined {
+    return [...this.byWords.similarTo(words)]
       .filter(([cluster]) => isWithin(CLUSTER_WINDOW, cluster, reading))
       .sort((a, b) => b[1] - a[1] || latestFirst(a[0], b[0]))
-      .slice(0, MAX_TRIES_PER_KEY)
+
       .find(
         ([{ witnesses }]) => !witnesses.some((witness) => titlesContradict(witness, reading)),
       )?.[0];
   }
 
   private withSameHint(reading: Reading): OpenCluster | undefined {
-    const { hints = [] } = reading.gist ?? {};
-    return hints
-      .flatMap((hint) => this.filedUnder(hint))
-      .find((cluster) => isWithin(HINT_WINDOW, cluster, reading) && admits(cluster, reading));
+    for (const hint of reading.gist?.hints ?? []) {
+      const found = this.filedUnder(hint).find(
+        (cluster) => isWithin(HINT_WINDOW, cluster, reading) && admits(cluster, reading),
+      );
+      if (found) return found;
+    }
+    return undefined;
   }
 
   private file(cluster: OpenCluster, key: string): void {
@@ -117,28 +134,20 @@ export function assignClusters(
 ): Map<string, string> {
   const homes = new Map<string, OpenCluster>();
   for (const { id, startedAt, articles } of stored) {
-    const cluster = { id, startedAt: Date.parse(startedAt), witnesses: [], keys: [] };
+    const cluster = emptyCluster(id, Date.parse(startedAt));
     for (const article of articles) homes.set(article.id, cluster);
   }
 
   const clusters = new OpenClusters(readings);
   for (const reading of readings) {
     const home = homes.get(reading.headline.id);
-    if (home) clusters.add(home, reading);
+    if (home) clusters.restore(home, reading);
   }
 
   const assigned = new Map<string, string>();
   for (const reading of readings) {
     const { id } = reading.headline;
-    if (homes.has(id)) continue;
-    const cluster = clusters.find(reading) ?? {
-      id,
-      startedAt: reading.time,
-      witnesses: [],
-      keys: [],
-    };
-    clusters.add(cluster, reading);
-    assigned.set(id, cluster.id);
+    if (!homes.has(id)) assigned.set(id, clusters.place(reading).id);
   }
   return assigned;
 }

@@ -1,51 +1,53 @@
 import { couldBeSamePerson } from './reading/people';
-import { hasRole, hasText, type Person, type Term, textsOf } from './reading/terms';
+import { hasRole, hasText, type Person, type Role, type Term } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { AGREEING_MOVES, VAGUE_MOVES } from './vocabulary/moves';
 
 /** Titles that share less than this of their other words have only their names in common. */
 const MIN_SHARE_BEYOND_NAMES = 1 / 3;
+const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
 
-/** Whether each side has something that the other lacks. Saying more is no contradiction. */
-function eachHasOwn<T>(a: readonly T[], b: readonly T[], same: (x: T, y: T) => boolean): boolean {
-  const hasOwn = (side: readonly T[], other: readonly T[]): boolean =>
-    side.some((x) => !other.some((y) => same(x, y)));
-  return hasOwn(a, b) && hasOwn(b, a);
+function hasOwn(facet: string, { facets }: Reading, other: Reading): boolean {
+  return facets.some(
+    (term) =>
+      term.facet === facet &&
+      !other.facets.some(({ facet: its, text }) => its === facet && text === term.text),
+  );
 }
 
+/** Whether each has something in a facet that the other lacks. Saying more is no contradiction. */
 function differIn(facet: string, a: Reading, b: Reading): boolean {
-  const within = ({ terms }: Reading): Term[] =>
-    terms.filter((term) => term.facet === facet && !VAGUE_MOVES.includes(term.text));
-  return eachHasOwn(within(a), within(b), (x, y) => x.text === y.text);
+  return hasOwn(facet, a, b) && hasOwn(facet, b, a);
 }
 
-function peopleIn({ terms }: Reading): Person[] {
-  return terms.flatMap(({ person }) => person ?? []);
+function names({ people }: Reading, person: Person): boolean {
+  return people.some((other) => couldBeSamePerson(person, other));
 }
 
-function names(reading: Reading, person: Person): boolean {
-  return peopleIn(reading).some((other) => couldBeSamePerson(person, other));
+function namesSomeoneElse(a: Reading, b: Reading): boolean {
+  return a.people.some((person) => !names(b, person));
 }
 
 function isDoubtful({ terms }: Reading): boolean {
   return hasRole(terms, 'hedge', 'speculation') || terms.some(({ word }) => word.clause.question);
 }
 
+/** The words that say who and which game, and not what happened. */
+function namingWords({ role, text, facet, person }: Term): string[] {
+  const isName =
+    NAMING_ROLES.includes(role) || facet === 'week' || text === 'game' || text === 'primetime';
+  return person?.stems ?? (isName ? [text] : []);
+}
+
 function shareOnlyNames(a: Reading, b: Reading): boolean {
-  const beyondNames = ({ terms }: Reading): Set<string> =>
-    new Set(
-      terms
-        .filter(
-          (term) =>
-            !hasRole([term], 'filler', 'person', 'team', 'position', 'series') &&
-            term.facet !== 'week' &&
-            !hasText([term], 'game', 'prime time'),
-        )
-        .map(({ text }) => text),
-    );
+  const naming = [...a.terms, ...b.terms].flatMap(namingWords);
+  const beyondNames = ({ words }: Reading): string[] =>
+    words.filter((word) => !naming.includes(word));
   const [x, y] = [beyondNames(a), beyondNames(b)];
-  const shared = [...x].filter((text) => y.has(text)).length;
-  return x.size > 0 && y.size > 0 && shared / (x.size + y.size - shared) < MIN_SHARE_BEYOND_NAMES;
+  const shared = x.filter((word) => y.includes(word)).length;
+  return (
+    x.length > 0 && y.length > 0 && shared / (x.length + y.length - shared) < MIN_SHARE_BEYOND_NAMES
+  );
 }
 
 function movesDiffer(a: string | undefined, b: string | undefined): boolean {
@@ -57,7 +59,7 @@ function teamsDiffer(a: Reading, b: Reading): boolean {
   // A man may see several teams in a day, but a report of his signing names any team it likes.
   const isOneOff =
     a.gist?.person && b.gist?.person && !['interview', 'visit'].includes(a.gist.move ?? '');
-  const sharesTeam = textsOf(a.terms, 'team').some((team) => hasText(b.terms, team));
+  const sharesTeam = a.teams.some((team) => b.teams.includes(team));
   return !(isOneOff && sharesTeam) && differIn('team', a, b);
 }
 
@@ -69,6 +71,7 @@ export function gistsContradict(a: Reading, b: Reading): boolean {
   return (
     movesDiffer(move, b.gist.move) ||
     teamsDiffer(a, b) ||
+    (!!move && !(person && b.gist.person) && differIn('position', a, b)) ||
     (!move && differIn('week', a, b)) ||
     (!!daily && differIn('weekday', a, b))
   );
@@ -79,12 +82,12 @@ export function gistsContradict(a: Reading, b: Reading): boolean {
  * series, another move, a denial, or a rumour against the done deal.
  */
 export function titlesContradict(a: Reading, b: Reading): boolean {
-  if (hasRole(a.terms, 'denial') !== hasRole(b.terms, 'denial')) return true;
-  if (isDoubtful(a) !== isDoubtful(b) && a.gist?.fact !== b.gist?.fact) return true;
-  if (eachHasOwn(peopleIn(a), peopleIn(b), couldBeSamePerson)) return true;
   return (
+    a.facets.some(({ facet = '' }) => differIn(facet, a, b)) ||
+    (namesSomeoneElse(a, b) && namesSomeoneElse(b, a)) ||
+    hasRole(a.terms, 'denial') !== hasRole(b.terms, 'denial') ||
+    (a.gist?.fact !== b.gist?.fact && isDoubtful(a) !== isDoubtful(b)) ||
     gistsContradict(a, b) ||
-    shareOnlyNames(a, b) ||
-    a.terms.some(({ facet }) => facet && differIn(facet, a, b))
+    shareOnlyNames(a, b)
   );
 }

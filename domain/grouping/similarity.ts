@@ -1,40 +1,50 @@
-export const MIN_SIMILARITY = 0.6;
+const MIN_SIMILARITY = 0.6;
+/** Of all the words in two similar sets, at most this share are in one of them only. */
+const MAX_UNSHARED = (1 - MIN_SIMILARITY) / (1 + MIN_SIMILARITY);
 
 /**
- * How many of the newest sets are tried for each word. Only a title's rarest words are looked up, so
- * real news stays far below this, and a flood of near-alike titles cannot make the work quadratic.
+ * How many of the newest sets are tried for each word, and how many finds end a search. Real news
+ * stays far below both. They keep a flood of near-alike titles from making the work quadratic.
  */
-const MAX_TRIES_PER_WORD = 100;
+const MAX_TRIES_PER_WORD = 300;
+const MAX_FINDS = 12;
 
-interface Entry<Value> {
-  value: Value;
+/** A word set as the index compares it. */
+export interface RankedSet {
+  /** Its words as numbers, rarest first. */
   ranks: number[];
+  /** One of 32 bits for each word. Each bit in which two sets differ is a word that one lacks. */
+  bits: number;
 }
 
-/** Jaccard's measure of two sorted sets, or 0 as soon as it cannot reach the threshold. */
+interface Postings<Value> {
+  /** Apart from the entries, so that most of those are never touched. */
+  bits: number[];
+  entries: { ranks: number[]; value: Value }[];
+}
+
+function hasMoreBitsThan(bits: number, limit: number): boolean {
+  let rest = bits;
+  for (let cleared = 0; cleared < limit; cleared++) rest &= rest - 1;
+  return rest !== 0;
+}
+
+/** Jaccard's measure: the words in both sets over the words in either. */
 function similarityOf(a: readonly number[], b: readonly number[]): number {
-  const total = a.length + b.length;
-  const maxUnshared = Math.ceil((total * (1 - MIN_SIMILARITY)) / (1 + MIN_SIMILARITY));
   let shared = 0;
   for (let i = 0, j = 0; i < a.length && j < b.length;) {
     const difference = (a[i] ?? 0) - (b[j] ?? 0);
     if (difference <= 0) i++;
     if (difference >= 0) j++;
     if (difference === 0) shared++;
-    else if (i + j - 2 * shared > maxUnshared) return 0;
   }
-  return shared / (total - shared);
-}
-
-/** Two similar sets always share one of these, the rarest words of each. */
-function prefixOf(ranks: number[]): number[] {
-  return ranks.slice(0, ranks.length - Math.ceil(ranks.length * MIN_SIMILARITY) + 1);
+  return shared / (a.length + b.length - shared);
 }
 
 /** Finds the word sets that are similar to a given one, without comparing it with them all. */
 export class SimilarityIndex<Value> {
   private readonly rankByWord = new Map<string, number>();
-  private readonly entriesByRank: Entry<Value>[][] = [];
+  private readonly postingsByRank: Postings<Value>[] = [];
 
   /** Takes every set that will be added or looked up, to learn which words are rare. */
   constructor(sets: readonly (readonly string[])[]) {
@@ -43,29 +53,44 @@ export class SimilarityIndex<Value> {
       for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
     }
     for (const [word] of [...counts].sort((a, b) => a[1] - b[1])) {
-      this.rankByWord.set(word, this.entriesByRank.push([]) - 1);
+      this.rankByWord.set(word, this.postingsByRank.push({ bits: [], entries: [] }) - 1);
     }
   }
 
-  add(words: readonly string[], value: Value): void {
-    const entry = { value, ranks: this.ranksOf(words) };
-    for (const rank of prefixOf(entry.ranks)) this.entriesByRank[rank]?.push(entry);
+  rank(words: readonly string[]): RankedSet {
+    const ranks = words.map((word) => this.rankByWord.get(word) ?? -1).sort((a, b) => a - b);
+    return { ranks, bits: ranks.reduce((bits, rank) => bits | (1 << (rank % 32)), 0) };
+  }
+
+  add({ ranks, bits }: RankedSet, value: Value): void {
+    const entry = { ranks, value };
+    for (const postings of this.postingsOfRarest(ranks)) {
+      postings.bits.push(bits);
+      postings.entries.push(entry);
+    }
   }
 
   /** Each value whose set is similar enough, with that similarity. */
-  similarTo(words: readonly string[]): Map<Value, number> {
-    const ranks = this.ranksOf(words);
+  similarTo(set: RankedSet): Map<Value, number> {
+    const longestMatch = set.ranks.length / MIN_SIMILARITY;
+    const maxUnshared = Math.round((set.ranks.length + longestMatch) * MAX_UNSHARED);
     const found = new Map<Value, number>();
-    for (const rank of prefixOf(ranks)) {
-      for (const entry of this.entriesByRank[rank]?.slice(-MAX_TRIES_PER_WORD) ?? []) {
-        const similarity = similarityOf(ranks, entry.ranks);
-        if (similarity >= MIN_SIMILARITY) found.set(entry.value, similarity);
+    for (const { bits, entries } of this.postingsOfRarest(set.ranks)) {
+      const oldest = Math.max(0, bits.length - MAX_TRIES_PER_WORD);
+      for (let at = bits.length - 1; at >= oldest && found.size < MAX_FINDS; at--) {
+        const entry = hasMoreBitsThan((bits[at] ?? 0) ^ set.bits, maxUnshared)
+          ? undefined
+          : entries[at];
+        const similarity = entry ? similarityOf(set.ranks, entry.ranks) : 0;
+        if (entry && similarity >= MIN_SIMILARITY) found.set(entry.value, similarity);
       }
     }
     return found;
   }
 
-  private ranksOf(words: readonly string[]): number[] {
-    return words.map((word) => this.rankByWord.get(word) ?? -1).sort((a, b) => a - b);
+  /** Two similar sets always share one of these few rarest words of each. */
+  private postingsOfRarest(ranks: readonly number[]): Postings<Value>[] {
+    const rarest = ranks.slice(0, ranks.length - Math.ceil(ranks.length * MIN_SIMILARITY) + 1);
+    return rarest.map((rank) => this.postingsByRank[rank] ?? { bits: [], entries: [] });
   }
 }

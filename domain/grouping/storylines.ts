@@ -1,9 +1,9 @@
 import { newestFirst } from '../news/cluster';
 import { HOUR } from '../time';
+import { hasText } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { cuesIn, cuesLeftBy, type Subject, type Subjects, subjectsOf } from './subjects';
 import type { HeadlineCluster, StorylineOf } from './types';
-import { hasText } from './reading/terms';
 
 /** A storyline ends when nothing has joined it for this long. */
 export const STORYLINE_WINDOW = 48 * HOUR;
@@ -65,9 +65,12 @@ class OpenStorylines<C extends HeadlineCluster> {
     );
   }
 
-  private live({ key, earlierKey = key }: Subject): OpenStoryline<C> | undefined {
+  private live({ key, earlierKey = key, name }: Subject): OpenStoryline<C> | undefined {
     const storyline = this.bySubject.get(key) ?? this.bySubject.get(earlierKey);
-    return storyline && this.now - storyline.lastAt <= STORYLINE_WINDOW ? storyline : undefined;
+    if (!storyline || this.now - storyline.lastAt > STORYLINE_WINDOW) return undefined;
+    // News often breaks under a surname alone.
+    if (name.endsWith(storyline.subject)) storyline.subject = name;
+    return storyline;
   }
 
   private firstWithNews(people: Subject[]): OpenStoryline<C> | undefined {
@@ -82,7 +85,7 @@ class OpenStorylines<C extends HeadlineCluster> {
 
   private about(subject: Subject): OpenStoryline<C> {
     const storyline = this.live(subject) ?? this.open(subject.kind, subject.name);
-    if (subject.name.endsWith(storyline.subject)) storyline.subject = subject.name;
+
     this.bySubject.set(subject.key, storyline);
     return storyline;
   }
@@ -105,8 +108,8 @@ export function findStorylines<C extends HeadlineCluster>(
 ): StorylineOf<C>[] {
   const storylines = new OpenStorylines<C>(ourTeam);
   for (const cluster of [...clusters].sort(newestFirst).reverse()) {
-    const own = cluster.articles.flatMap(({ id }) => readings.get(id) ?? []);
-    const clearest = own.find(({ gist }) => gist?.fact) ?? own[0];
+    const own = cluster.articles.map(({ id }) => readings.get(id));
+    const clearest = own.find((reading) => reading?.gist?.fact) ?? own[0];
     if (clearest) storylines.place(cluster, clearest);
   }
   return storylines.all.map(({ kind, subject, clusters: members }) => ({

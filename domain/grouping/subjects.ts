@@ -48,15 +48,24 @@ function personBesideMove(terms: readonly Term[]): Person | undefined {
 }
 
 /** In order, but "Farraday on Okonde" is about Okonde. */
-function peopleOf(terms: readonly Term[]): Person[] {
-  const people = terms.flatMap(({ person }) => person ?? []);
-  const [first, second] = terms.filter(({ person }) => person).map((term) => terms.indexOf(term));
-  const between = second === undefined ? [] : terms.slice(first, second);
+function peopleOf({ terms, people }: Reading): Person[] {
+  if (people.length < 2) return people;
+  const [first, second] = people.map((person) => terms.findIndex((term) => term.person === person));
+  const between = terms.slice(first, second);
   return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
 }
 
-export function subjectsOf({ terms, gist }: Reading, ourTeam: string | undefined): Subjects {
-  const [opponent, ...others] = textsOf(terms, 'team').filter((team) => team !== ourTeam);
+function speaksOfGame(terms: readonly Term[]): boolean {
+  return (
+    hasText(terms, ...GAME_WORDS) ||
+    hasRole(terms, 'piece', 'feature') ||
+    terms.some(({ role, word }) => role === 'team' && word.gap === 'hyphen')
+  );
+}
+
+export function subjectsOf(reading: Reading, ourTeam: string | undefined): Subjects {
+  const { terms, gist, teams } = reading;
+  const [opponent, ...others] = teams.filter((team) => team !== ourTeam);
   const isOpponent =
     opponent && others.length === 0 && !hasText(terms, 'trade', 'deadline', 'power rankings');
   const game: Subject | undefined = isOpponent
@@ -68,12 +77,9 @@ export function subjectsOf({ terms, gist }: Reading, ourTeam: string | undefined
   return {
     reported: gist?.fact ? (gist.person ? discussed : game) : undefined,
     discussed,
-    people: peopleOf(terms).map(personSubject),
+    people: peopleOf(reading).map(personSubject),
     game,
-    coversGame:
-      hasText(terms, ...GAME_WORDS) ||
-      hasRole(terms, 'piece', 'feature') ||
-      terms.some(({ role, word }) => role === 'team' && word.gap === 'hyphen'),
+    coversGame: game !== undefined && speaksOfGame(terms),
   };
 }
 
@@ -82,14 +88,14 @@ function weeksIn(terms: readonly Term[]): string[] {
 }
 
 /** What a report leaves for later titles to find its storyline by, though they name nobody. */
-export function cuesLeftBy({ terms, gist }: Reading, ourTeam: string | undefined): string[] {
-  if (hasRole(terms, 'team') && !hasText(terms, ourTeam ?? '')) return [];
+export function cuesLeftBy({ terms, gist, teams }: Reading, ourTeam: string | undefined): string[] {
+  // To our fans, "the trade" is never one between two other teams.
+  if (teams.length > 0 && teams.every((team) => team !== ourTeam)) return [];
   if (!gist?.move) {
     const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
     return [...weeksIn(terms), ...(isPlayed ? [PLAYED] : [])];
   }
-  const partners =
-    gist.move === 'trade' ? textsOf(terms, 'team').filter((team) => team !== ourTeam) : [];
+  const partners = gist.move === 'trade' ? teams.filter((team) => team !== ourTeam) : [];
   const position = gist.person?.position;
   return [
     ...partners,
@@ -99,13 +105,13 @@ export function cuesLeftBy({ terms, gist }: Reading, ourTeam: string | undefined
 }
 
 /** The cues that a title has, the most telling first. */
-export function cuesIn({ terms }: Reading, ourTeam: string | undefined): string[] {
+export function cuesIn({ terms, teams }: Reading, ourTeam: string | undefined): string[] {
   if (
     hasRole(terms, 'speculation') ||
     hasText(terms, 'power rankings', 'playoff picture', 'fantasy')
   )
     return [];
-  const otherTeams = textsOf(terms, 'team').filter((team) => team !== ourTeam);
+  const otherTeams = teams.filter((team) => team !== ourTeam);
   const ofPerson = hasRole(terms, 'person')
     ? []
     : [...textsOf(terms, 'move'), ...textsOf(terms, 'position')];

@@ -1,9 +1,8 @@
 import { compareText } from '../text';
-import { HOUR } from '../time';
+import { STORYLINE_WINDOW } from './storylines';
 import { storylineScore } from './storylineScore';
 import type { HeadlineCluster, StorylineOf } from './types';
 
-const TOP_WINDOW = 48 * HOUR;
 const MAX_TOP_STORYLINES = 20;
 /** One article alone is in the Feed already. */
 const MIN_ARTICLES = 2;
@@ -13,7 +12,7 @@ export function topStorylines<C extends HeadlineCluster>(
   storylines: readonly StorylineOf<C>[],
   now: Date,
 ): StorylineOf<C>[] {
-  const since = new Date(now.getTime() - TOP_WINDOW).toISOString();
+  const since = new Date(now.getTime() - STORYLINE_WINDOW).toISOString();
   return storylines
     .map((storyline) => ({
       ...storyline,

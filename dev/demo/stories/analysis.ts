@@ -27,10 +27,22 @@ export const ANALYSIS: DemoSection = {
       titles: { tideline: 'Mailbag: is this the best Admirals line in twenty years?' },
     },
     {
+      hour: -52,
+      picture: ['blitz', 'sea'],
+      summary: 'Opponents have scored on two of their last nine trips inside the ten.',
+      titles: { filmroom: 'Why nobody can run on the Admirals at the goal line' },
+    },
+    {
       hour: -49,
       picture: ['helmet', 'pine'],
       summary: 'Scouts from Harbor City have visited the same campus three times this fall.',
       titles: { crowsnest: 'Six college prospects for Admirals fans to watch this weekend' },
+    },
+    {
+      hour: -45,
+      picture: ['jersey', 'pine', '17'],
+      summary: 'He has 22 catches, and 19 of them moved the chains.',
+      titles: { herald: 'Jace Adeyemi only seems to catch the ones that matter' },
     },
     {
       hour: -42,
@@ -39,16 +51,34 @@ export const ANALYSIS: DemoSection = {
       titles: { hook: 'Is Beckett Lowery still a good bet for MVP?' },
     },
     {
+      hour: -39,
+      picture: ['scoreboard', 'gold', '2:00'],
+      summary: 'Harbor City has scored before the break in seven straight games.',
+      titles: { tideline: 'Anatomy of the league’s deadliest two-minute drill' },
+    },
+    {
       hour: -31.5,
       picture: ['jersey', 'sky', '20'],
       summary: 'The rookie safety has allowed one catch of more than 20 yards all season.',
       titles: { tideline: 'Rowan Achebe is quietly having a historic rookie year' },
     },
     {
+      hour: -25,
+      picture: ['goalposts', 'sea'],
+      summary: 'Field position has been worth a field goal a game.',
+      titles: { tribune: 'The hidden yards that keep tilting close games' },
+    },
+    {
       hour: -23,
       picture: ['scoreboard', 'night', '+900'],
       summary: 'Only four teams now have shorter odds at the sportsbooks.',
       titles: { hook: 'Bettors pile in as the Admirals’ title odds shorten' },
+    },
+    {
+      hour: -16.3,
+      picture: ['lockers', 'ember', '23'],
+      summary: 'Quarterbacks have thrown his way eleven times in a month.',
+      titles: { bay9: 'Isaiah Thorne is getting lonely on his side of the field' },
     },
     {
       hour: -14,

@@ -19,10 +19,27 @@ export const CITY: DemoSection = {
       },
     },
     {
+      hour: -55,
+      picture: ['microphones', 'gold'],
+      summary: 'The general manager started in the ticket office and still answers its phone.',
+      titles: { tideline: 'The long climb of Nadia Ashworth' },
+    },
+    {
       hour: -50,
       picture: ['harbor', 'sea'],
       summary: 'The 330-pound tackle has read to every second-grade class in the district.',
       titles: { herald: 'Amos Pettibone’s other job: story time at the Pier Street library' },
+    },
+    {
+      hour: -48,
+      picture: ['midfield', 'pine'],
+      summary: 'Salt spray kills ordinary grass, so the head groundskeeper bred his own.',
+      titles: { tribune: 'How to grow a football field on a pier' },
+    },
+    {
+      hour: -43,
+      summary: 'Five linemen, one bill, and a rookie who has not yet recovered.',
+      titles: { dockside: 'Offensive line eats 61 lobsters at annual dinner' },
     },
     {
       hour: -41,
@@ -32,6 +49,21 @@ export const CITY: DemoSection = {
         tribune: 'City council approves Breakwater Field renovation',
         herald: 'Breakwater Field renovation approved by city council',
       },
+    },
+    {
+      hour: -35.3,
+      picture: ['ball', 'sky'],
+      summary: 'Twenty-four schools will field teams in the spring.',
+      titles: {
+        admirals: 'Admirals launch girls’ flag football league',
+        herald: 'Girls’ flag football league launched by Admirals',
+      },
+    },
+    {
+      hour: -32,
+      picture: ['stadium', 'night'],
+      summary: 'Nobody in the stands saw the winning kick. Nor did the kicker.',
+      titles: { crowsnest: 'An oral history of the Fog Game, thirty years on' },
     },
     {
       hour: -28.5,
@@ -52,6 +84,12 @@ export const CITY: DemoSection = {
         admirals: 'Walt Szymanek to enter Admirals Ring of Honor',
         tribune: 'Admirals great Walt Szymanek will enter Ring of Honor',
       },
+    },
+    {
+      hour: -10,
+      picture: ['tickets', 'violet', '500'],
+      summary: 'Edith and Ray Kowal met in Section 114 and have not moved since.',
+      titles: { herald: 'Two fans, one bench and 500 home games in a row' },
     },
     {
       hour: -6.2,

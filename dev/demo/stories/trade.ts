@@ -40,11 +40,7 @@ export const TRADE: DemoSection = {
       picture: ['chart', 'sea'],
       summary:
         'The price was fair, the fit is obvious and the timing could hardly be better. We give it an A-minus.',
-      titles: {
-        tideline: 'Dorian Voss trade grades: Admirals get the closer they lacked',
-        gridiron: 'Grading the Dorian Voss trade for the Admirals and Stags',
-        crowsnest: 'Dorian Voss trade grades are in, and everybody loves it',
-      },
+      titles: { tideline: 'Why Dorian Voss is the closer this defense lacked' },
     },
     {
       hour: -24,

@@ -45,8 +45,9 @@ function givesScore(terms: readonly Term[]): boolean {
 
 function resultGist(terms: readonly Term[], game: string | undefined): Gist | undefined {
   const report = { fact: game && `${RESULT} ${game}`, hints: [RESULT], echo: false };
-  const hasScore = givesScore(terms);
-  const hasOutcome = hasScore || hasText(terms, 'win', 'loss');
+  const isDecided = hasText(terms, 'win', 'loss');
+  const hasScore = givesScore(terms) && (isDecided || !hasText(terms, 'lead', 'trail', 'quarter'));
+  const hasOutcome = hasScore || isDecided;
   if (game && terms.some((term) => term.role === 'result' && statesResult(terms, term)))
     return report;
   if (hasRole(terms, 'hedge', 'commentary') || hasText(terms, ...NOT_OF_RESULT)) return undefined;
@@ -86,7 +87,7 @@ export function gameGist(terms: readonly Term[], ourTeam: string | undefined): G
     ? LIVE
     : (pieces.find((text) => text !== 'odds') ?? pieces[0]);
   if (!piece) return resultGist(terms, game);
-  if (hasText(terms, 'trade', 'the draft')) return undefined;
+  if (hasText(terms, 'trade', 'draft-class')) return undefined;
   if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person', 'commentary')) return undefined;
 
   // These two come out at a set hour, so a title need not name the opponent.

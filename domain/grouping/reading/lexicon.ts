@@ -57,8 +57,8 @@ for (const [table, role, facet] of TABLES) {
   }
 }
 
-function unlistedMeaning({ spelling: { folded, stem } }: Word): Meaning {
-  if (!/^\d/.test(folded)) return { text: stem, role: 'plain' };
+function unlistedMeaning({ spelling: { folded, stem, numeric } }: Word): Meaning {
+  if (!numeric) return { text: stem, role: 'plain' };
   if (/^(?:19|20)\d\d$/.test(folded)) return { text: folded, role: 'number', facet: 'year' };
   const [low = 0, high] = folded
     .split(/[-–]/)

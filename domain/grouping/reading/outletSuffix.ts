@@ -3,7 +3,7 @@ import { OUTLET_WORDS } from '../vocabulary/commonWords';
 import { wordSet } from '../vocabulary/phrases';
 
 const MAX_OUTLET_WORDS = 6;
-const LAST_SEPARATOR = /^(.*\S)\s[-–—|]\s(.+)$/;
+const LAST_SEPARATOR = /^(.+) [-–—|] (.+)$/;
 const DOMAIN = /\w\.(?:com|net|org|co|tv)\b/;
 const LOWER_CASE_WORD = /(?:^|\s)(?!(?:the|of|and|to|on)\s)\p{Ll}/u;
 /** Call letters and run-together names: "KXYZ 9", "HarborLive". */

@@ -1,3 +1,4 @@
+import { stemmer } from 'stemmer';
 import { wordsOf } from '../../text';
 import type { PhraseIndex } from '../phraseIndex';
 import type { GroupingContext } from '../types';
@@ -16,6 +17,11 @@ export function personKey({ given, surname }: Person): string {
 
 export function couldBeSamePerson(a: Person, b: Person): boolean {
   return a.surname === b.surname && (!a.given || !b.given || personKey(a) === personKey(b));
+}
+
+function personOf(given: string, surnameWords: string[], name: string): Person {
+  const stems = [given, ...surnameWords].filter(Boolean).map((word) => stemmer(word));
+  return { given, surname: surnameWords.join(' '), name, stems, position: undefined };
 }
 
 function personMeaning(person: Person): Meaning {
@@ -58,6 +64,11 @@ function written(parts: Term[][]): string {
   return parts.map((part) => part.map(({ word }) => word.spelling.written).join('-')).join(' ');
 }
 
+/** "State" in "Alder State". */
+function continuesName(next: Term | undefined): boolean {
+  return next?.role === 'plain' && next.word.gap === 'space' && next.word.spelling.capital;
+}
+
 function suggestsPerson(neighbour: Term | undefined): boolean {
   return neighbour?.role === 'position' || neighbour?.role === 'move' || neighbour?.role === 'verb';
 }
@@ -77,7 +88,7 @@ export class People {
       );
       const [given = '', ...rest] = forms[0] ?? [];
       if (rest.length === 0) continue;
-      const person = { given, surname: rest.join(' '), name };
+      const person = personOf(given, rest, name);
       this.latestBySurname.set(person.surname, person);
       for (const form of forms) if (form.length > 1) names.add(form, personMeaning(person));
     }
@@ -105,7 +116,7 @@ export class People {
 
   private nameAt(terms: readonly Term[], at: number, { word }: Term): Term | undefined {
     const parts = namePartsAt(terms, at);
-    const all = parts.flat();
+    const all = terms.slice(at, at + parts.reduce((sum, { length }) => sum + length, 0));
     const next = terms[at + all.length];
     // What comes straight before a position is a college or a team: "Alder Tech WR".
     const isPlace =
@@ -119,7 +130,8 @@ export class People {
     const capitalCounts = sentenceCase && word.gap !== 'stop' && all.every(isUnknownWord);
 
     let person: Person | undefined;
-    if (parts.length === 1) person = this.bySurname(parts, capitalCounts && suggested);
+    if (parts.length === 1)
+      person = this.bySurname(parts, capitalCounts && suggested && !continuesName(next));
     else if (parts.length <= (capitalCounts ? MAX_NAME_PARTS : 2) && (sentenceCase || suggested))
       person = this.learn(parts);
     return person && termOf(personMeaning(person), word, all.length);
@@ -129,12 +141,14 @@ export class People {
     const surname = foldedWords(parts[0]).join(' ');
     const bearer = this.latestBySurname.get(surname);
     if (bearer || !isSurelyName) return bearer;
-    return this.latestByGivenName.get(surname) ?? { given: '', surname, name: written(parts) };
+    return (
+      this.latestByGivenName.get(surname) ?? personOf('', foldedWords(parts[0]), written(parts))
+    );
   }
 
   private learn(parts: Term[][]): Person {
     const [given = '', ...rest] = foldedWords(parts.flat());
-    const person = { given, surname: rest.join(' '), name: written(parts) };
+    const person = personOf(given, rest, written(parts));
     this.names.add([given, ...rest], personMeaning(person));
     return person;
   }

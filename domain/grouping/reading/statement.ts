@@ -91,8 +91,9 @@ export function subjectOf({ before, verb }: Statement): Person | undefined {
 export function objectOf(statement: Statement, takesFor: boolean): Person | undefined {
   const { after, background } = statement;
   const actor = actorOf(statement);
+  const [next] = after;
   const followsAtOnce =
-    after[0] && !followsComma(after[0]) && hasRole([after[0]], 'position', 'person');
+    next && !followsComma(next) && (next.role === 'position' || next.person?.given);
   if (actor && actor.role !== 'team' && !followsAtOnce) return undefined;
   const person = nearestPerson(after, takesFor ? [] : ['for']);
   const isReplaced =

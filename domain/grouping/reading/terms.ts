@@ -27,6 +27,8 @@ export interface Person {
   surname: string;
   /** As headlines write it. */
   name: string;
+  /** Its words as they would be in the word set of a title that missed the name. */
+  stems: string[];
   /** The one last written before the name. */
   position?: string;
 }

@@ -1,7 +1,7 @@
-import { stemmer } from 'stemmer';
 import { compareText, wordsOf } from '../../text';
 import { PhraseIndex } from '../phraseIndex';
 import type { GroupingContext, Headline } from '../types';
+import { VAGUE_MOVES } from '../vocabulary/moves';
 import { LEAGUE_TEAMS } from '../vocabulary/teams';
 import { gameGist } from './gameGist';
 import type { Gist } from './gist';
@@ -10,7 +10,7 @@ import { moveGist } from './moveGist';
 import { withoutOutletSuffix } from './outletSuffix';
 import { People } from './people';
 import { Teams } from './teams';
-import { type Meaning, type Term } from './terms';
+import { type Meaning, type Person, type Term, textsOf } from './terms';
 import { createWordSplitter } from './words';
 
 /** A longer title is read this far. */
@@ -24,16 +24,41 @@ export interface Reading {
   /** The normalised word set. */
   words: string[];
   gist: Gist | undefined;
+  people: Person[];
+  teams: string[];
+  /** The terms in which it can contradict another title. */
+  facets: Term[];
 }
 
 function wordSetOf(terms: readonly Term[]): string[] {
   const words: string[] = [];
   const add = (word: string): unknown => words.includes(word) || words.push(word);
   for (const { role, text, person } of terms) {
-    if (person?.given) add(stemmer(person.given));
-    if (role !== 'filler') add(person ? stemmer(text) : text);
+    if (person) person.stems.forEach(add);
+    // "Training camp" stays two words, so that knowing it makes no titles less alike.
+    else if (role === 'known') text.split(' ').forEach(add);
+    else if (role !== 'filler') add(text);
   }
   return words;
+}
+
+function readingOf(
+  headline: Headline,
+  time: number,
+  terms: Term[],
+  ourTeam: string | undefined,
+): Reading {
+  const game = gameGist(terms, ourTeam);
+  return {
+    headline,
+    time,
+    terms,
+    words: wordSetOf(terms),
+    gist: game && !game.echo ? game : (moveGist(terms) ?? game),
+    people: terms.map(({ person }) => person).filter((person) => person !== undefined),
+    teams: textsOf(terms, 'team'),
+    facets: terms.filter(({ facet, text }) => facet && !VAGUE_MOVES.includes(text)),
+  };
 }
 
 /** Clubs publish under their own names too. */
@@ -64,15 +89,7 @@ export function readHeadlines(
       const title = withoutOutletSuffix(headline.title.slice(0, MAX_TITLE_LENGTH), outlets);
       const listed = termsOf(splitWords(title), names);
       teams.learnFrom(listed);
-      const terms = people.markIn(listed);
-      const game = gameGist(terms, teams.ours);
-      return {
-        headline,
-        time,
-        terms,
-        words: wordSetOf(terms),
-        gist: game && !game.echo ? game : (moveGist(terms) ?? game),
-      };
+      return readingOf(headline, time, people.markIn(listed), teams.ours);
     });
   return { readings, ourTeam: teams.ours };
 }

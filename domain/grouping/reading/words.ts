@@ -8,6 +8,9 @@ interface Spelling {
   folded: string;
   stem: string;
   capital: boolean;
+  numeric: boolean;
+  /** Whether Title Case would have given it the capital that it lacks. */
+  showsSentenceCase: boolean;
   possessive: boolean;
   endsSentence: boolean;
   endsQuote: boolean;
@@ -45,6 +48,9 @@ function spell(raw: string): Spelling {
     folded,
     stem: stemmer(folded),
     capital: /^\p{Lu}/u.test(raw),
+    numeric: /^\d/.test(raw),
+    showsSentenceCase:
+      /^\p{Ll}/u.test(raw) && folded.length > LONGEST_MINOR_WORD && !LONGER_MINOR_WORDS.has(folded),
     possessive: /['’]s$|s['’]$/i.test(raw),
     endsSentence: /\.['’]?$/.test(raw) && !initials && !ABBREVIATIONS.has(folded),
     endsQuote: /['’]\.?$/.test(raw),
@@ -56,15 +62,6 @@ function gapOf(between: string): Gap {
   if (/^[-‑–/]$/.test(between)) return 'hyphen';
   if (/[-:;?!|–—…]/.test(between)) return 'stop';
   return /[,(&+]/.test(between) ? 'comma' : 'space';
-}
-
-function showsSentenceCase({ capital, folded }: Spelling): boolean {
-  return (
-    !capital &&
-    folded.length > LONGEST_MINOR_WORD &&
-    folded >= 'a' &&
-    !LONGER_MINOR_WORDS.has(folded)
-  );
 }
 
 /** Splits titles into words and clauses. Each distinct spelling is worked out once. */
@@ -89,7 +86,7 @@ export function createWordSplitter(): (title: string) => Word[] {
         clause = { question: false, sentenceCase: false };
       }
       if (between !== ' ' && /['"‘’“”]/.test(between)) quoted = /['"‘“]$/.test(between);
-      clause.sentenceCase ||= showsSentenceCase(spelling);
+      clause.sentenceCase ||= spelling.showsSentenceCase;
 
       words.push({ spelling, gap, clause, quoted });
       if (spelling.endsQuote) quoted = false;

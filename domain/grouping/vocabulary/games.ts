@@ -42,7 +42,7 @@ export const RESULT_VERBS = {
     upset*, outlast*, dominate*, dismantle*, crush*, demolish*, thrash*, trounce*, blank*, shut* out,
     blow* out, blown out, hold* off, held off, knock* off, roll*, cruise*, survive*, escape*, past,
     overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*, shocks, handle*, take* down,
-    eliminate*, upend*`,
+    eliminate*, upend*, rally* to beat, hold* on to beat, come* back to beat`,
   lose: 'lose*, lost, fall*, fell, come* up short, came up short',
   win: 'win*, won, victory, blowout',
 } satisfies Synonyms;

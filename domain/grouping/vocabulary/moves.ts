@@ -8,7 +8,7 @@ export const ARRIVALS = {
     agree* to terms, come* to terms, bring* back, brought back`,
   trade: 'trade*, acquire*, acquisition, dealt, dealing, swap*',
   claim: 'claim*',
-  draft: 'draft*, select*, selection, to pick, picked, picking',
+  draft: 'draft*, select*, selection, to pick, picked, picking, trade* up, move* up for',
   hire: 'hire*',
   unretire: 'unretire*, un retire*, come* out of retirement, out of retirement, end* retirement',
 } satisfies Synonyms;

@@ -31,7 +31,7 @@ export const SYNONYMS: Synonyms = {
   deadline: 'deadline, trade deadline',
   'draft pick':
     'draft pick*, round pick*, round draft pick*, overall pick, rounder*, draft choice*',
-  'the draft':
+  'draft-class':
     'nfl draft, the draft, draft class, draft prospect*, draft profile, draft board, draft day, draft order',
   'active roster': 'active roster, 53 man roster, 53',
   'practice squad': 'practice squad',
@@ -45,7 +45,7 @@ export const SYNONYMS: Synonyms = {
   'all-pro': 'all pro, all pros',
   'hall of fame': 'hall of fame, hall of famer, hof',
   'super bowl': 'super bowl',
-  'prime time': 'night football, mnf, snf, tnf, prime time, primetime',
+  primetime: 'night football, mnf, snf, tnf, prime time, primetime',
   playoffs: 'playoff*, postseason, play off*',
   'wild card': 'wild card, wildcard',
   touchdown: 'touchdown*, td, tds',
