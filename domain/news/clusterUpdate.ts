@@ -93,7 +93,7 @@ function emptyCluster(articles: readonly [Article, ...Article[]], now: Date): St
   };
 }
 
-function compact(article: Article & { alsoIn?: string[] }): ClusterArticle {
+function compact(article: Article): ClusterArticle {
   const { id, sourceId, url, title, summary, imageUrl, publishedAt, alsoIn } = article;
   return { id, sourceId, url, title, summary, imageUrl, publishedAt, ...(alsoIn && { alsoIn }) };
 }

@@ -28,14 +28,7 @@ export function outlineOf({ id, startedAt, topicIds, articles }: Cluster): Clust
     id,
     startedAt,
     topicIds,
-    sourceIds: [
-      ...new Set(
-        articles.flatMap(({ sourceId, alsoIn = [] }: { sourceId: string; alsoIn?: string[] }) => [
-          sourceId,
-          ...alsoIn,
-        ]),
-      ),
-    ],
+    sourceIds: [...new Set(articles.flatMap(({ sourceId, alsoIn = [] }) => [sourceId, ...alsoIn]))],
     articles: articles.map(({ id, sourceId, title, publishedAt }) => ({
       id,
       sourceId,

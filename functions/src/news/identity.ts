@@ -22,7 +22,6 @@ export interface Delivery {
 
 /** All of `articles/{id}`. */
 export interface StoredArticle extends Article {
-  alsoIn?: string[];
   firstSeenAt: string;
   /** Digests of the addresses, GUIDs and dated headlines that it has gone by. The first is its id. */
   identityKeys: string[];

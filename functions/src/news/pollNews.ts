@@ -3,7 +3,7 @@ import { isBreaking } from '@domain/grouping/breaking';
 import type { Source } from '@domain/news/catalogue';
 import { createSourceChecker, type SourceCheck } from './checkSource';
 import { FeedClient, type FeedAccess } from './feeds/feedClient';
-import { ingest } from './ingest';
+import { ingest, type Ingested } from './ingest';
 import { isDue, stateFor, withNewItemAt, type SourceState } from './sourceState';
 import { newsStatusAfter, refreshTopStories, topStoriesOf } from './statusDocuments';
 import { NewsStore, type Plan } from './store/newsStore';
@@ -36,7 +36,7 @@ async function pollSources(store: NewsStore, client: FeedClient, now: Date): Pro
   const plans: Plan[] = [];
 
   const first = await plan(store, prompt, now);
-  const mustWait = couldAlertTwice(first, slow);
+  const mustWait = slow.length > 0 && (!first.ingested || couldAlertTwice(first.ingested, slow));
   if (!mustWait) plans.push(await store.save(first));
   if (slow.length > 0) {
     const rest = (await all).filter((each) => mustWait || !prompt.includes(each));
@@ -73,9 +73,9 @@ async function plan(store: NewsStore, checks: SourceCheck[], now: Date): Promise
 }
 
 /** Whether the slow sources could yet make a new story breaking: that is one alert, not two. */
-function couldAlertTwice({ ingested }: Plan, slow: Source[]): boolean {
-  return (ingested?.changes ?? []).some(({ cluster, alert }) => {
-    if (!alert || cluster.breaking || slow.length === 0) return false;
+function couldAlertTwice({ changes }: Ingested, slow: Source[]): boolean {
+  return changes.some(({ cluster, alert }) => {
+    if (!alert || cluster.breaking) return false;
     const awaited = slow.map(({ id }) => ({ sourceId: id, publishedAt: cluster.startedAt }));
     return isBreaking([...cluster.articles, ...awaited]);
   });

@@ -130,6 +130,12 @@ describe('text', () => {
     expect(summary).toBe(`${'Herons won. '.repeat(22)}Herons won…`);
   });
 
+  test("a summary ends before the site's plug for itself", () => {
+    const summary =
+      '<p>A rout.</p>\n<p>The post <a>Herons win</a> appeared first on <a>Wire</a>.</p>';
+    expect(itemOf({ summary }).summary).toBe('A rout.');
+  });
+
   test('any text becomes one bounded, well-formed line', () => {
     const text = fc.string({ unit: 'binary', maxLength: 500, size: 'max' });
     fc.assert(
@@ -185,7 +191,11 @@ describe('links and pictures', () => {
   test('addresses of one page are one item, and those of two pages are two', () => {
     const count = (...links: string[]) =>
       parse(rss(links.map((link, index) => ({ title: `Story ${index}`, link })))).items.length;
-    expect(count(link, `${link}?ncid=rss&utm_source=x`, 'http://www.WIRE.example/story/')).toBe(1);
+    expect(
+      count(link, `${link}?ncid=rss&utm_source=x&src=rss`, 'http://www.WIRE.example/story/'),
+    ).toBe(1);
+    expect(count(`${link}/%7Eé?a=1&b=2`, `${link}//~%c3%a9?b=2&a=1`)).toBe(1);
+    expect(count(`${link}?src=7`, `${link}?src=8`, `${link}/100%`)).toBe(3);
     expect(count(`${link}?id=1`, `${link}?id=2`, `${link}#first`, `${link}#second`)).toBe(4);
   });
 });

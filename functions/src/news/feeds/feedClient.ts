@@ -9,11 +9,11 @@ import { FeedError } from './feedError';
 import { webUrl } from './links';
 
 export const MAX_FEED_BYTES = 10 * 1024 * 1024;
-export const TOO_LARGE = 'The feed is larger than 10 MB.';
+const TOO_LARGE = 'The feed is larger than 10 MB.';
 const TIME_LIMIT = 15 * SECOND;
 const MAX_REDIRECTS = 5;
-/** Validators are stored for every source in one document. */
-const MAX_VALIDATOR_LENGTH = 200;
+/** It must be fit to send back, and short enough to store for every source in one document. */
+const USABLE_VALIDATOR = /^[ -~]{1,200}$/;
 
 const PERMANENT_REDIRECTS = [301, 308];
 const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307];
@@ -144,7 +144,7 @@ async function bodyOf(reply: Reply, url: string): Promise<FeedBody> {
 function validatorsOf(reply: Reply): Validators {
   const [etag, lastModified] = ['etag', 'last-modified']
     .map((name) => header(reply, name))
-    .map((value) => (value && value.length <= MAX_VALIDATOR_LENGTH ? value : undefined));
+    .map((value) => (USABLE_VALIDATOR.test(value ?? '') ? value : undefined));
   return { etag, lastModified };
 }
 

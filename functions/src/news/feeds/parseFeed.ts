@@ -14,6 +14,8 @@ const MAX_ITEMS = 200;
 const MAX_ITEMS_TRIED = 5 * MAX_ITEMS;
 const MAX_TITLE_LENGTH = 300;
 const MAX_SUMMARY_LENGTH = 280;
+/** WordPress, which most fan sites run, ends every summary with this. */
+const FEED_FOOTER = /\sThe post .{1,300} (appeared first|first appeared) on .{1,100}$/s;
 
 /** What is kept of an item: plain text and web addresses. */
 export interface FeedItem {
@@ -89,7 +91,7 @@ function normalise(raw: RawItem, time: number | null, base: string): FeedItem | 
   for (const html of [raw.summaryHtml, raw.contentHtml]) {
     if (!html || (summary && imageUrl)) continue;
     const { text, picture } = readHtml(html);
-    summary ||= tidy(text, MAX_SUMMARY_LENGTH);
+    summary ||= tidy(text.replace(FEED_FOOTER, ''), MAX_SUMMARY_LENGTH);
     imageUrl ??= webUrl(picture, url);
   }
   const date = time === null ? null : new Date(time).toISOString();

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Firestore, Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { CATALOGUE_PATH, CatalogueSchema, type Catalogue } from '@domain/news/catalogue';
 import {
@@ -9,15 +8,16 @@ import {
   type NewsStatus,
   type TopStories,
 } from '@domain/news/status';
+import { pack, unpack } from '../../shared/packed';
 import { EMPTY_ARCHIVE, type Archive, type ClusterOutline } from '../archive';
 import type { Ingested } from '../ingest';
 import { isWorthReporting, type SourceState } from '../sourceState';
-import { clusterWrites, MAX_COMMIT_WEIGHT } from './clusterWrites';
-import { pack, unpack } from './packing';
+import { clusterCommits } from './clusterWrites';
+import { Fence } from './fence';
+import { MAX_PACKED_BYTES } from './limits';
 import { RECENT_PATH, recentSince, storedArchive } from './storedArchive';
 
 const SOURCE_STATES_PATH = 'newsState/sources';
-const MAX_PACKED_BYTES = 1_000_000;
 
 /** What a poll starts from, and leaves for the next. */
 interface PollState {
@@ -34,11 +34,8 @@ export interface Plan {
 }
 
 /**
- * One poll's view of Firestore.
- *
- * Every commit also rewrites the sources' document, on condition that nobody else has since this
- * poll read it, so of two polls that overlap only one can write. That the feeds were read is
- * recorded last, so a poll that dies leaves its items to the next, which finds those already stored.
+ * One poll's view of Firestore. An ordinary poll is one commit. A larger one records last that the
+ * feeds were read, so if it dies it leaves its items to the next, which finds those already stored.
  */
 export class NewsStore {
   private constructor(
@@ -46,26 +43,27 @@ export class NewsStore {
     private readonly now: Date,
     readonly catalogue: Catalogue,
     public state: PollState,
-    private version: Timestamp | undefined,
+    private readonly fence: Fence,
   ) {}
 
   /** Null until a team is loaded. */
   static async open(db: Firestore, now: Date): Promise<NewsStore | null> {
     const paths = [CATALOGUE_PATH, SOURCE_STATES_PATH, NEWS_STATUS_PATH, TOP_STORIES_PATH];
     const [catalogue, sources, news, top] = await db.getAll(...paths.map((path) => db.doc(path)));
-    if (!catalogue?.exists) return null;
+    if (!catalogue?.exists || !sources) return null;
     const state = {
       sources: new Map(unpack<[string, SourceState][]>(sources)),
       news: { latest: news?.get('latest') ?? [] },
       top: { storylines: top?.get('storylines') ?? [] },
     };
     const team = v.parse(CatalogueSchema, catalogue.data());
-    return new NewsStore(db, now, team, state, sources?.updateTime);
+    return new NewsStore(db, now, team, state, await Fence.raise(sources));
   }
 
   /** A team's first import, the largest poll of all, is spared every look-up. */
   async archive(): Promise<Archive> {
-    const isEmpty = !this.version && (await this.db.collection('clusters').limit(1).get()).empty;
+    const isEmpty =
+      this.fence.isUnwritten && (await this.db.collection('clusters').limit(1).get()).empty;
     return isEmpty ? EMPTY_ARCHIVE : storedArchive(this.db, this.now);
   }
 
@@ -81,22 +79,16 @@ export class NewsStore {
 
   async save(plan: Plan): Promise<Plan> {
     const { state, ingested } = plan;
-    const groups = ingested?.changes.flatMap((change) => clusterWrites(this.db, change, this.now));
-    let batch = this.db.batch();
-    let weight = 0;
-    for (const group of groups ?? []) {
-      if (weight + group.weight > MAX_COMMIT_WEIGHT) {
-        // Until the last commit, the cache would lack the clusters stored so far.
-        await this.commit(batch.delete(this.db.doc(RECENT_PATH)));
-        batch = this.db.batch();
-        weight = 0;
-      }
-      group.addTo(batch);
-      weight += group.weight;
+    const commits = clusterCommits(this.db, ingested?.changes ?? [], this.now);
+    const last = this.db.batch();
+    commits.pop()?.(last);
+    if (commits.length > 0) {
+      // Until the last commit, the cache would lack the clusters stored so far.
+      await this.fence.commitInParallel(this.db.batch().delete(this.db.doc(RECENT_PATH)), commits);
     }
-    if (ingested) this.writeRecent(batch, ingested.outlines);
-    this.writeChangedStatus(batch, state);
-    await this.commit(batch, pack([...state.sources]));
+    if (ingested) this.writeRecent(last, ingested.outlines);
+    this.writeChangedStatus(last, state);
+    await this.fence.commit(last, pack([...state.sources]));
     this.state = state;
     return plan;
   }
@@ -116,14 +108,5 @@ export class NewsStore {
         batch.set(this.db.doc(`sourceHealth/${id}`), health);
       }
     }
-  }
-
-  private async commit(batch: WriteBatch, fields: object = {}): Promise<void> {
-    const ref = this.db.doc(SOURCE_STATES_PATH);
-    // Firestore keeps a document's update time when a write changes nothing.
-    const data = { ...fields, commitId: randomUUID() };
-    if (this.version) batch.update(ref, data, { lastUpdateTime: this.version });
-    else batch.create(ref, data);
-    this.version = (await batch.commit()).at(-1)?.writeTime;
   }
 }

@@ -2,15 +2,15 @@ import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { CLUSTER_WINDOW, GROUPING_MEMORY } from '@domain/grouping/grouper';
 import type { StoredCluster } from '@domain/news/cluster';
+import { unpack } from '../../shared/packed';
 import { outlineOf, type Archive, type ClusterOutline } from '../archive';
 import { byId, chunks } from '../collections';
 import type { StoredArticle } from '../identity';
-import { unpack } from './packing';
+import { MAX_VALUES_PER_QUERY } from './limits';
 
 /** The outlines of the recent clusters in one document. It is a cache: without it they are queried. */
 export const RECENT_PATH = 'newsState/recent';
 
-const MAX_VALUES_PER_QUERY = 30;
 const PARALLEL_QUERIES = 10;
 
 /** The clusters that started at this time or later are the recent ones. */
