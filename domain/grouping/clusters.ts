@@ -78,8 +78,8 @@ class OpenClusters {
     if (cluster.witnesses.length < MAX_WITNESSES) cluster.witnesses.push(reading);
     // News must not be buried under a title that did not report it.
     if (!gist || gist.echo || cluster.witnesses[0]?.gist?.echo !== false) return;
-    if (gist.fact && !cluster.report) {
-      cluster.report = reading;
+    if (gist.fact) {
+      cluster.report ??= reading;
       this.file(cluster, gist.fact);
     }
     for (const hint of gist.hints) this.file(cluster, hint);

@@ -1,5 +1,5 @@
 import { couldBeSamePerson } from './reading/people';
-import { hasRole, hasText, type Person, type Role, type Term } from './reading/terms';
+import { hasRole, type Person, type Role, type Term } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { AGREEING_MOVES, VAGUE_MOVES } from './vocabulary/moves';
 
@@ -67,7 +67,12 @@ function teamsDiffer(a: Reading, b: Reading): boolean {
 export function gistsContradict(a: Reading, b: Reading): boolean {
   if (!a.gist || !b.gist) return false;
   const { person, move, daily } = a.gist;
-  if (person && b.gist.person && !(names(b, person) && names(a, b.gist.person))) return true;
+  if (person && b.gist.person) {
+    const mentions = [names(b, person), names(a, b.gist.person)];
+    // Each outlet picks its own man out of a swap.
+    const isSwap = move === 'trade' && mentions.includes(true);
+    if (mentions.includes(false) && !isSwap) return true;
+  }
   return (
     movesDiffer(move, b.gist.move) ||
     teamsDiffer(a, b) ||

@@ -19,7 +19,7 @@ interface OpenStoryline<C> extends Omit<StorylineOf<C>, 'id'> {
 class OpenStorylines<C extends HeadlineCluster> {
   readonly all: OpenStoryline<C>[] = [];
   private readonly bySubject = new Map<string, OpenStoryline<C>>();
-  private readonly byCue = new Map<string, { storyline: OpenStoryline<C>; leftAt: number }>();
+  private readonly byCue = new Map<string, { storyline: OpenStoryline<C>; until: number }>();
   /** When the cluster being placed started. */
   private now = 0;
 
@@ -28,8 +28,11 @@ class OpenStorylines<C extends HeadlineCluster> {
   place(cluster: C, reading: Reading): void {
     this.now = Date.parse(cluster.startedAt);
     const subjects = subjectsOf(reading, this.ourTeam);
-    const storyline = subjects.reported
-      ? this.forReport(subjects.reported, subjects, reading)
+    const { game, isOpponentsPlayer } = subjects;
+    // To our fans, news of the opponent's players is news of the game.
+    const reported = isOpponentsPlayer && game && this.live(game) ? game : subjects.reported;
+    const storyline = reported
+      ? this.forReport(reported, subjects, reading)
       : this.forOther(subjects, reading);
     storyline.clusters.push(cluster);
     storyline.lastAt = this.now;
@@ -44,8 +47,7 @@ class OpenStorylines<C extends HeadlineCluster> {
     const storyline = (isSequel ? this.firstWithNews(people) : undefined) ?? this.about(subject);
     this.bySubject.set(subject.key, storyline);
     storyline.hasNews = true;
-    for (const cue of cuesLeftBy(reading, this.ourTeam))
-      this.byCue.set(cue, { storyline, leftAt: this.now });
+    for (const cue of cuesLeftBy(reading, subject, this.ourTeam)) this.leave(cue, storyline);
     return storyline;
   }
 
@@ -77,10 +79,22 @@ class OpenStorylines<C extends HeadlineCluster> {
     return people.map((person) => this.live(person)).find((storyline) => storyline?.hasNews);
   }
 
+  private leave(cue: string, storyline: OpenStoryline<C>): void {
+    // We play one game at a time, so a passing mention of another does not take over "the win".
+    const holder = this.holderOf(cue);
+    if (holder?.kind === 'game' && holder.clusters.length > storyline.clusters.length) return;
+    this.byCue.set(cue, { storyline, until: this.now + CUE_WINDOW });
+  }
+
+  private holderOf(cue: string): OpenStoryline<C> | undefined {
+    const left = this.byCue.get(cue);
+    return left && this.now <= left.until ? left.storyline : undefined;
+  }
+
   private cuedBy(reading: Reading): OpenStoryline<C> | undefined {
     return cuesIn(reading, this.ourTeam)
-      .map((cue) => this.byCue.get(cue))
-      .find((left) => left && this.now - left.leftAt <= CUE_WINDOW)?.storyline;
+      .map((cue) => this.holderOf(cue))
+      .find(Boolean);
   }
 
   private about(subject: Subject): OpenStoryline<C> {

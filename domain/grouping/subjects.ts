@@ -23,6 +23,7 @@ export interface Subjects {
   /** The one other team that it names, and whether it does so as our opponent. */
   game?: Subject;
   coversGame: boolean;
+  isOpponentsPlayer: boolean;
 }
 
 const PLAYED = 'played';
@@ -55,6 +56,17 @@ function peopleOf({ terms, people }: Reading): Person[] {
   return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
 }
 
+/** The team in "Bisons star WR Tavish Okonde". */
+function teamOf(person: Person | undefined, terms: readonly Term[]): string | undefined {
+  if (!person) return undefined;
+  const before = terms.slice(
+    0,
+    terms.findIndex((term) => term.person === person),
+  );
+  const last = before.findLast(({ role }) => role !== 'position' && role !== 'description');
+  return last?.role === 'team' ? last.text : undefined;
+}
+
 function speaksOfGame(terms: readonly Term[]): boolean {
   return (
     hasText(terms, ...GAME_WORDS) ||
@@ -80,6 +92,7 @@ export function subjectsOf(reading: Reading, ourTeam: string | undefined): Subje
     people: peopleOf(reading).map(personSubject),
     game,
     coversGame: game !== undefined && speaksOfGame(terms),
+    isOpponentsPlayer: game !== undefined && teamOf(gist?.person, terms) === game.key,
   };
 }
 
@@ -88,10 +101,14 @@ function weeksIn(terms: readonly Term[]): string[] {
 }
 
 /** What a report leaves for later titles to find its storyline by, though they name nobody. */
-export function cuesLeftBy({ terms, gist, teams }: Reading, ourTeam: string | undefined): string[] {
+export function cuesLeftBy(
+  { terms, gist, teams }: Reading,
+  { kind }: Subject,
+  ourTeam: string | undefined,
+): string[] {
   // To our fans, "the trade" is never one between two other teams.
   if (teams.length > 0 && teams.every((team) => team !== ourTeam)) return [];
-  if (!gist?.move) {
+  if (kind === 'game' || !gist?.move) {
     const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
     return [...weeksIn(terms), ...(isPlayed ? [PLAYED] : [])];
   }

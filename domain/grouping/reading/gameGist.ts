@@ -58,8 +58,8 @@ function resultGist(terms: readonly Term[], game: string | undefined): Gist | un
   if (recap) return { ...report, echo: !game || (!hasOutcome && LOOSE_RECAPS.has(recap)) };
   if (!game || !hasOutcome || hasText(terms, 'after') || terms.some(({ word }) => word.quoted))
     return undefined;
-  if (!hasRole(terms, 'person') && hasScore) return report;
-  return hasScore || !hasRole(terms, 'person') ? { hints: [RESULT], echo: true } : undefined;
+  if (hasRole(terms, 'person')) return hasScore ? { hints: [RESULT], echo: true } : undefined;
+  return hasScore ? report : { hints: [RESULT], echo: false };
 }
 
 /** The game and the kind of piece that a title is, if it is one that every outlet publishes. */

@@ -18,7 +18,7 @@ export interface Statement {
   background: Term[];
 }
 
-function until(terms: Term[], stops: (term: Term) => boolean): Term[] {
+function until(terms: Term[], stops: (term: Term, index: number) => boolean): Term[] {
   const end = terms.findIndex(stops);
   return end < 0 ? terms : terms.slice(0, end);
 }
@@ -31,15 +31,18 @@ function followsComma({ word }: Term): boolean {
   return word.gap === 'comma';
 }
 
+function beginsBackground({ role, text }: Term, previous: Term | undefined, verb: Term): boolean {
+  // "Sign a kicker who could start", "sign a kicker with Ostrowick hurt".
+  if (previous?.role === 'position' && ['who', 'that', 'with'].includes(text)) return true;
+  // In "name Farraday as coach", what follows "as" is part of the news.
+  return role === 'link' && !(text === 'as' && verb.text === 'name');
+}
+
 export function statementAt(terms: readonly Term[], verb: Term): Statement {
   const inClause = ({ word }: Term): boolean => word.clause === verb.word.clause;
   const [start, at] = [terms.findIndex(inClause), terms.indexOf(verb)];
   const rest = terms.slice(at + 1).filter(inClause);
-  // In "name Farraday as coach", what follows "as" is part of the news.
-  const after = until(
-    rest,
-    ({ role, text }) => role === 'link' && !(text === 'as' && verb.text === 'name'),
-  );
+  const after = until(rest, (term, index) => beginsBackground(term, rest[index - 1], verb));
   return {
     preamble: terms.slice(0, start),
     before: terms.slice(start, at),
@@ -72,18 +75,17 @@ function nearestPerson(terms: Term[], barriers: string[]): Person | undefined {
 }
 
 /** The player of "Okonde signs". */
-export function subjectOf({ before, verb }: Statement): Person | undefined {
+export function subjectOf({ before, verb, after }: Statement): Person | undefined {
   const backwards = [...before].reverse();
-  // "Farraday gives injury update" is not about Farraday's injury.
-  if (
-    verb.text === 'injury' &&
-    hasRole(
-      until(backwards, ({ role }) => role === 'person'),
-      'verb',
-      ...LOOSE_ROLES,
+  if (verb.text === 'injury') {
+    // "Farraday gives injury update on Okonde" is not about Farraday's injury.
+    const between = until(backwards, ({ role }) => role === 'person');
+    if (
+      hasRole(between, 'verb', ...LOOSE_ROLES) ||
+      (hasText(after, 'on') && hasRole(after, 'person'))
     )
-  )
-    return undefined;
+      return undefined;
+  }
   return nearestPerson(backwards, []);
 }
 

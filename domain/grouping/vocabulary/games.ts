@@ -63,6 +63,8 @@ export const PLAY_WORDS = [
   'penalty',
   'referee',
   'postgame',
+  'performance',
+  'film',
   'recap',
   'clip',
   'highlights',

@@ -42,7 +42,7 @@ export const COMMENTARY: Phrases = `why, how, what, who, which, where, say*, sai
   talk, speak*, spoke, discuss*, explain*, react, reacts, reacted, respond*, response, address*,
   comment*, weigh* in, open* up, reflect*, admit*, reveal*, share*, praise*, rip*, slam*, blast*,
   defends, thank*, message, statement on, farewell, ask*, believe*, think*, recall*, unpack*,
-  mean*, impact*, affect*, shows, proves, fallout, ripple, behind, inside the, revisit*, remember*,
+  mean*, impact*, affect*, shows, proves, fallout, ripple, behind the, inside the, revisit*, remember*,
   look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll, quotes,
   make* sense, a mistake, blame*, celebrate*`;
 

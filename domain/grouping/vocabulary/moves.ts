@@ -24,20 +24,20 @@ export const INJURIES = {
   tear: 'torn, tore, ruptures, ruptured, tear* acl, tear* achilles, acl tear, achilles tear',
   'to reserve': 'on ir, to ir, on injured reserve, to injured reserve, on pup, on nfi',
   surgery: 'surgery, procedure',
-  hurt: `exit*, carted, injures, dislocates, tweaks, aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
+  hurt: `exit*, carted, stretchered, injures, dislocates, tweaks, aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
     leave* game, left game, questionable to return, doubtful to return, evaluated for`,
   'misses practice': `miss* practice, miss* another practice, not practice, not practicing,
     doesnt practice, didnt practice, dont practice, held out of practice, absent from practice, dnp`,
   'returns to practice': `return* to practice, back at practice, back to practice, practice window,
     21 day window, to return to practice, for return`,
   'ruled out': `rule* out, inactive, wont play, not play, not playing, not expected to play, sidelined,
-    to miss, will miss, expected to miss, will be without, will not have, sit* out, out with,
+    to miss, will miss, expected to miss, will be without, will not have, sit* out, out with, out after,
     out vs, out against, out for week, out indefinitely`,
   questionable: 'questionable, doubtful, game time decision',
   cleared: `cleared, clear* concussion protocol, clear* protocol, will play, expected to play,
     set to play, good to go`,
   'in protocol': 'in concussion protocol, enter* concussion protocol',
-  injury: 'injury, injured, concussion, sprain*, fracture*',
+  injury: 'injury, eye injury, injured, concussion, sprain*, fracture*',
 } satisfies Synonyms;
 
 export const OTHER_MOVES = {

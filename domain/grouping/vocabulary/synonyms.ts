@@ -59,6 +59,7 @@ export const SYNONYMS: Synonyms = {
   referee: 'referee*, ref, refs, officiating',
   postgame: 'postgame, post game',
   practice: 'practice*',
+  performance: 'performance*, outing',
   details: 'details, terms, compensation, breakdown, breaking down, analysis, reactions',
   excited: 'fired up',
   faces: 'take* on',

@@ -19,14 +19,12 @@ function isKept({ outletId, title, story }: DemoArticle) {
 }
 
 function cluster(articles: DemoArticle[]) {
-  const headlines = articles
-    .filter(isKept)
-    .map((article) => ({
-      ...article,
-      id: article.path,
-      sourceId: article.outletId,
-      publishedAt: article.publishedAt.toISOString(),
-    }));
+  const headlines = articles.filter(isKept).map((article) => ({
+    ...article,
+    id: article.path,
+    sourceId: article.outletId,
+    publishedAt: article.publishedAt.toISOString(),
+  }));
   return clustersOf([headlines], catalogue);
 }
 

@@ -49,6 +49,12 @@ describe('finding', () => {
     ]);
   });
 
+  test('news of an opponent’s player belongs to the game', () => {
+    expect(outline(['How to watch Herons vs. Bisons', 'Bisons WR Milo Okonde ruled out'])).toEqual([
+      ['game', 'Bisons', [1, 0]],
+    ]);
+  });
+
   test('a story that broke under a surname takes the full name', () => {
     expect(
       outline(['Sources: Herons to work out QB Voskuil', 'Why Dariel Voskuil is no answer']),

@@ -56,9 +56,15 @@ const SAME_NEWS = [
   ['Saints 27, Jets 20: defense holds in thriller', 'Jets fall to New Orleans'],
   ['How to watch Herons vs. Bisons', 'What channel is the Bisons-Herons game on today?'],
   ['Цапли подписали нового квотербека', 'Цапли подписали нового квотербека вчера'],
+  [
+    'Herons trade WR Tavish Okonde to Bisons for CB Lemuel Strathairne',
+    'Herons acquire slot corner Lemuel Strathairne',
+  ],
 ] as const;
 
 const DIFFERENT_NEWS = [
+  ['Saints lead Jets 14-9', 'Saints beat Jets'],
+  ['Herons sign new kicker with Bram Ostrowick on injured reserve', 'Herons sign Bram Ostrowick'],
   [
     'Herons sign WR Tavish Okonde to practice squad',
     'Herons sign WR Jory Blackthistle to practice squad',
