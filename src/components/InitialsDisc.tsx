@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radius, useColors } from '@/theme';
+import { discColor } from '@/theme/discColor';
 
 interface InitialsDiscProps {
-  /** Chooses the colour, and the letters unless they are given. */
   name: string;
-  letters?: string;
   size?: number;
 }
 
@@ -14,19 +13,16 @@ function initialsOf(name: string): string {
   return words.map(([first = '']) => first.toUpperCase()).join('');
 }
 
-export function InitialsDisc({
-  name,
-  letters = initialsOf(name),
-  size = 36,
-}: InitialsDiscProps): ReactNode {
-  const { discs, onMasthead } = useColors();
-  const seed = [...name].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
-  const backgroundColor = discs[seed % discs.length];
-  const fontSize = size * (letters.length > 2 ? 0.31 : 0.38);
+export function InitialsDisc({ name, size = 36 }: InitialsDiscProps): ReactNode {
+  const colors = useColors();
+  const backgroundColor = discColor(name, colors);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
-      <Text allowFontScaling={false} style={[styles.letters, { fontSize, color: onMasthead }]}>
-        {letters}
+      <Text
+        allowFontScaling={false}
+        style={[styles.letters, { fontSize: size * 0.38, color: colors.onMasthead }]}
+      >
+        {initialsOf(name)}
       </Text>
     </View>
   );

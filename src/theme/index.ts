@@ -3,4 +3,4 @@ export { radius, sizes, spacing } from './metrics';
 export { tones, type Ink, type Tone } from './tones';
 export { typography, type TextVariant } from './typography';
 export { ColorsContext, themedStyles, useColors } from './useColors';
-export { useIsTablet, useLayout } from './useLayout';
+export { useIsCramped, useIsTablet, useLayout } from './useLayout';

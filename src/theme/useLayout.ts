@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
+import { sizes } from './metrics';
 
 export type Layout = 'phone' | 'tabletNarrow' | 'tabletWide';
 
@@ -7,6 +8,7 @@ const TABLET_MIN_WIDTH = 740;
 // A phone on its side is wide enough for two panes, but not tall enough.
 const TABLET_MIN_HEIGHT = 500;
 const WIDE_MIN_WIDTH = 1060;
+const ROOMY_MIN_WIDTH = 350;
 
 function currentLayout(): Layout {
   const { width, height } = Dimensions.get('window');
@@ -21,6 +23,21 @@ function onResize(listener: () => void): () => void {
 
 export function useLayout(): Layout {
   return useSyncExternalStore(onResize, currentLayout);
+}
+
+function isCramped(): boolean {
+  const { width, fontScale } = Dimensions.get('window');
+  const listWidth = {
+    phone: width,
+    tabletNarrow: sizes.narrowListPane,
+    tabletWide: sizes.listPane,
+  };
+  return listWidth[currentLayout()] / fontScale < ROOMY_MIN_WIDTH;
+}
+
+/** Whether a list is narrow for the size of its text, so that cards should favour their words. */
+export function useIsCramped(): boolean {
+  return useSyncExternalStore(onResize, isCramped);
 }
 
 export function useIsTablet(): boolean {

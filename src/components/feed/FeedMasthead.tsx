@@ -5,6 +5,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { feedStrings as strings } from '@/i18n/en/feed';
 import { useCatalogueStore } from '@/store/catalogueStore';
 import { setFeedView, useFeedViewStore } from '@/store/feedViewStore';
+import { useScoresStore } from '@/store/scoresStore';
 import { spacing } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Masthead } from '../Masthead';
@@ -26,6 +27,16 @@ export function FeedMasthead({ onRefresh }: FeedMastheadProps): ReactNode {
   const navigation = useNavigation();
   const nickname = useCatalogueStore((state) => state.catalogue?.team.nickname);
   const order = useFeedViewStore((state) => state.order);
+  const hasGame = useScoresStore(({ teamGame }) => Boolean(teamGame?.game));
+
+  const orders = (
+    <Segments
+      label={strings.order}
+      options={ORDERS}
+      value={order}
+      onChange={(next) => setFeedView({ order: next })}
+    />
+  );
   const actions = (
     <>
       {onRefresh && (
@@ -47,15 +58,9 @@ export function FeedMasthead({ onRefresh }: FeedMastheadProps): ReactNode {
     >
       <MastheadEdge collapsible={order === 'latest'}>
         <ScoreStrip />
+        {!hasGame && orders}
       </MastheadEdge>
-      <View style={styles.orders}>
-        <Segments
-          label={strings.order}
-          options={ORDERS}
-          value={order}
-          onChange={(next) => setFeedView({ order: next })}
-        />
-      </View>
+      {hasGame && <View style={styles.orders}>{orders}</View>}
     </Masthead>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ClusterArticle } from '@domain/news/cluster';
 import { useSourceName } from '@/store/catalogueStore';
 import { AppText } from '../AppText';
@@ -12,12 +13,20 @@ interface BylineProps {
 export function Byline({ article }: BylineProps): ReactNode {
   const sourceName = useSourceName(article);
   return (
-    <AppText variant="detail" ink="muted" numberOfLines={2}>
-      <AppText variant="detailStrong" ink="muted">
+    <View style={styles.byline}>
+      <AppText variant="detailStrong" ink="muted" numberOfLines={1} style={styles.source}>
         {sourceName}
       </AppText>
-      {' · '}
-      <TimeAgo time={article.publishedAt} />
-    </AppText>
+      <AppText variant="detail" ink="muted" style={styles.age}>
+        {' · '}
+        <TimeAgo time={article.publishedAt} />
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row' },
+  source: { flexShrink: 1 },
+  age: { flexShrink: 0 },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { useVisitStore } from '@/store/visitStore';
-import type { TextVariant } from '@/theme';
+import { useIsCramped, type TextVariant } from '@/theme';
 import { AppText } from '../AppText';
 
 interface HeadlineProps {
@@ -19,7 +19,7 @@ export function Headline({ story, variant = 'headline', style }: HeadlineProps):
       testID="headline"
       variant={variant}
       ink={read ? 'muted' : 'text'}
-      numberOfLines={3}
+      numberOfLines={useIsCramped() ? 5 : 3}
       style={style}
     >
       {story.lead.title}

@@ -11,6 +11,8 @@ import { Touchable } from '../Touchable';
 import { ActionsButton } from './ActionsButton';
 import { useStoryHandlers } from './StoryHandlers';
 
+const PILL_INSET = 11;
+
 interface StoryFooterProps {
   story: Story;
   /** Top stories carry no current tag or comment counts. */
@@ -23,9 +25,8 @@ export function StoryFooter({ story, counts = false }: StoryFooterProps): ReactN
   return (
     <View style={styles.footer}>
       <View style={styles.pills}>
-        {cluster.breaking && <Pill tone="alarm" label={storyStrings.breaking} />}
         {sourceCount > 1 && (
-          <Touchable onPress={() => showActions(story)} style={styles.target}>
+          <Touchable onPress={() => showActions(story)} style={[styles.target, styles.sources]}>
             <Pill tone="brand" label={storyStrings.moreSources(sourceCount - 1)} />
           </Touchable>
         )}
@@ -58,7 +59,17 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xxs,
   },
-  pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  pills: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: PILL_INSET,
+  },
+  // Its target reaches into the row's padding, so that wrapped lines stay close.
+  sources: { marginVertical: -PILL_INSET },
   target: {
     minWidth: sizes.target,
     minHeight: sizes.target,

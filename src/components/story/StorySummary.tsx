@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Story } from '@domain/news/story';
-import { radius, spacing } from '@/theme';
+import { storyStrings } from '@/i18n/en/story';
+import { radius, spacing, useIsCramped } from '@/theme';
+import { Pill } from '../Pill';
 import { Touchable } from '../Touchable';
 import { Byline } from './Byline';
 import { Headline } from './Headline';
@@ -15,13 +17,19 @@ interface StorySummaryProps {
 /** The pressable top of a card. Without a picture, text fills the width. */
 export function StorySummary({ story }: StorySummaryProps): ReactNode {
   const presses = useStoryPresses(story);
+  const cramped = useIsCramped();
   return (
     <Touchable {...presses} style={styles.summary}>
       <View style={styles.words}>
+        {story.cluster.breaking && (
+          <View style={styles.flag}>
+            <Pill tone="alarm" label={storyStrings.breaking} />
+          </View>
+        )}
         <Byline article={story.lead} />
         <Headline story={story} />
       </View>
-      <Thumbnail url={story.imageUrl} size={84} />
+      <Thumbnail url={story.imageUrl} size={cramped ? 60 : 84} />
     </Touchable>
   );
 }
@@ -34,5 +42,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     borderRadius: radius.card,
   },
+  flag: { alignItems: 'flex-start' },
   words: { flex: 1, gap: spacing.xs },
 });

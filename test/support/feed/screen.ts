@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { StoredCluster } from '@domain/news/cluster';
+import { deviceTexts } from '../library/seed';
 import { wiredDb } from '../wired';
 
 export const headlines = (page: Page): Locator =>
@@ -50,12 +51,6 @@ export async function storeClusters(clusters: StoredCluster[]): Promise<void> {
 
 /** Waits until the device has stored a text, so that a restart will find it. */
 export function expectOnDevice(page: Page, text: string): Promise<void> {
-  const stored = (): Promise<string> =>
-    page.evaluate(`new Promise((resolve) => {
-      indexedDB.open('hashmark').onsuccess = ({ target }) => {
-        const all = target.result.transaction('storage').objectStore('storage').getAll();
-        all.onsuccess = () => resolve(all.result.join());
-      };
-    })`);
+  const stored = async () => Object.values(await deviceTexts(page)).join();
   return expect.poll(stored).toContain(text);
 }
