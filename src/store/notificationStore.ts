@@ -1,9 +1,9 @@
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { DeviceOwner, Registration } from '@domain/push/registration';
 import { MINUTE } from '@domain/time';
 import { pushStrings } from '@/i18n/en/push';
 import { appServices } from '@/platform/appServices';
+import { onForeground } from '@/services/foreground';
 import {
   storedPushSettings,
   syncRegistration,
@@ -122,6 +122,6 @@ export async function startNotifications(): Promise<void> {
     store.subscribe(() => void tellServer());
   }
   onReconnect(catchUp);
-  AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  onForeground(catchUp);
   catchUp();
 }

@@ -4,6 +4,7 @@ import type { SourceHealth } from '@domain/news/sourceHealth';
 import type { JobReport } from '@domain/staff/jobHealth';
 import { pushStrings } from '@/i18n/en/push';
 import { fetchJobReports, fetchSourceHealth, sendBreakingFlag } from '@/services/staff';
+import { rememberClusters } from './clusterStore';
 import { askToConfirm } from './confirmStore';
 import { onReconnect } from './connectionStore';
 import { useSessionStore } from './sessionStore';
@@ -55,16 +56,17 @@ export function useJobReports(): StaffData<JobReport[]> {
   return useStaffData(fetchJobReports);
 }
 
-export async function flagAsBreaking({ id, articles }: Cluster): Promise<void> {
+export async function flagAsBreaking(cluster: Cluster): Promise<void> {
   const confirmed = await askToConfirm({
     title: pushStrings.flagQuestion,
-    message: pushStrings.flagWarning(articles[0]?.title ?? ''),
+    message: pushStrings.flagWarning(cluster.articles[0]?.title ?? ''),
     confirmLabel: pushStrings.flagConfirm,
     destructive: true,
   });
   if (!confirmed) return;
   try {
-    showToast(pushStrings.flagged[await sendBreakingFlag(id)]);
+    showToast(pushStrings.flagged[await sendBreakingFlag(cluster.id)]);
+    rememberClusters([{ ...cluster, breaking: true }]);
   } catch (error) {
     showFailure(error);
   }

@@ -70,6 +70,7 @@ test('permission withdrawn in Settings turns the switches off and unregisters th
   expect(switchesOn()).toBe(2);
   await expectServerTold(expect.objectContaining({ token: 'phone', breaking: true }));
 
+  onAppState('background');
   permission = { status: 'denied' };
   await act(async () => onAppState('active'));
   expect(switchesOn()).toBe(0);

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { FormScroll } from '../FormScroll';
 import { MarkLoader } from '../MarkLoader';
+import { Notice } from '../Notice';
 import { SectionHeading } from '../SectionHeading';
 
 interface HealthListProps<Report> extends StaffData<Report[]> {
@@ -51,11 +52,7 @@ export function HealthList<Report extends { status: string }>({
           onPress={refresh}
         />
       </View>
-      {state === 'failed' && (
-        <AppText role="alert" variant="detailStrong" ink="warning">
-          {staffStrings.refreshFailed}
-        </AppText>
-      )}
+      {state === 'failed' && <Notice tone="warning" message={staffStrings.refreshFailed} />}
       <View role="list" style={styles.cards}>
         {reports.map(renderCard)}
       </View>

@@ -5,6 +5,7 @@ import { MAX_PUSHES_PER_DAY } from '@domain/push/cap';
 import { AppText } from '@/components/AppText';
 import { FormScroll } from '@/components/FormScroll';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { PermissionNote } from '@/components/push/PermissionNote';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -69,11 +70,7 @@ export function NotificationsScreen(): ReactNode {
             onPress={() => navigation.navigate('Topics')}
           />
         </RowGroup>
-        {unsent && (
-          <AppText role="status" variant="detailStrong" ink="warning" style={styles.footnote}>
-            {pushStrings.unsent}
-          </AppText>
-        )}
+        {unsent && <Notice tone="warning" icon="time" message={pushStrings.unsent} />}
         {available && (
           <AppText variant="detail" ink="muted" style={styles.footnote}>
             {pushStrings.promise(MAX_PUSHES_PER_DAY)}
