@@ -6,7 +6,7 @@ const MAX_UNSHARED = (1 - MIN_SIMILARITY) / (1 + MIN_SIMILARITY);
  * How many of the newest sets are tried for each word, and how many finds end a search. Real news
  * stays far below both. They keep a flood of near-alike titles from making the work quadratic.
  */
-const MAX_TRIES_PER_WORD = 300;
+const MAX_TRIES_PER_WORD = 120;
 const MAX_FINDS = 12;
 
 /** A word set as the index compares it. */
@@ -20,13 +20,15 @@ export interface RankedSet {
 interface Postings<Value> {
   /** Apart from the entries, so that most of those are never touched. */
   bits: number[];
+  sizes: number[];
   entries: { ranks: number[]; value: Value }[];
 }
 
-function hasMoreBitsThan(bits: number, limit: number): boolean {
-  let rest = bits;
-  for (let cleared = 0; cleared < limit; cleared++) rest &= rest - 1;
-  return rest !== 0;
+/** Counts the ones in pairs of bits, then in fours, then adds up the bytes. */
+function countBits(bits: number): number {
+  const pairs = bits - ((bits >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
 /** Jaccard's measure: the words in both sets over the words in either. */
@@ -53,7 +55,7 @@ export class SimilarityIndex<Value> {
       for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
     }
     for (const [word] of [...counts].sort((a, b) => a[1] - b[1])) {
-      this.rankByWord.set(word, this.postingsByRank.push({ bits: [], entries: [] }) - 1);
+      this.rankByWord.set(word, this.postingsByRank.push({ bits: [], sizes: [], entries: [] }) - 1);
     }
   }
 
@@ -66,22 +68,21 @@ export class SimilarityIndex<Value> {
     const entry = { ranks, value };
     for (const postings of this.postingsOfRarest(ranks)) {
       postings.bits.push(bits);
+      postings.sizes.push(ranks.length);
       postings.entries.push(entry);
     }
   }
 
   /** Each value whose set is similar enough, with that similarity. */
   similarTo(set: RankedSet): Map<Value, number> {
-    const longestMatch = set.ranks.length / MIN_SIMILARITY;
-    const maxUnshared = Math.round((set.ranks.length + longestMatch) * MAX_UNSHARED);
     const found = new Map<Value, number>();
-    for (const { bits, entries } of this.postingsOfRarest(set.ranks)) {
+    for (const { bits, sizes, entries } of this.postingsOfRarest(set.ranks)) {
       const oldest = Math.max(0, bits.length - MAX_TRIES_PER_WORD);
       for (let at = bits.length - 1; at >= oldest && found.size < MAX_FINDS; at--) {
-        const entry = hasMoreBitsThan((bits[at] ?? 0) ^ set.bits, maxUnshared)
-          ? undefined
-          : entries[at];
-        const similarity = entry ? similarityOf(set.ranks, entry.ranks) : 0;
+        const maxUnshared = Math.round((set.ranks.length + (sizes[at] ?? 0)) * MAX_UNSHARED);
+        if (countBits((bits[at] ?? 0) ^ set.bits) > maxUnshared) continue;
+        const entry = entries[at];
+        const similarity = similarityOf(set.ranks, entry?.ranks ?? []);
         if (entry && similarity >= MIN_SIMILARITY) found.set(entry.value, similarity);
       }
     }
@@ -91,6 +92,6 @@ export class SimilarityIndex<Value> {
   /** Two similar sets always share one of these few rarest words of each. */
   private postingsOfRarest(ranks: readonly number[]): Postings<Value>[] {
     const rarest = ranks.slice(0, ranks.length - Math.ceil(ranks.length * MIN_SIMILARITY) + 1);
-    return rarest.map((rank) => this.postingsByRank[rank] ?? { bits: [], entries: [] });
+    return rarest.map((rank) => this.postingsByRank[rank]).filter((postings) => !!postings);
   }
 }

@@ -1,8 +1,9 @@
 import { newestFirst } from '../news/cluster';
 import { HOUR } from '../time';
+import { cuesIn, cuesLeftBy } from './cues';
 import { hasText } from './reading/terms';
 import type { Reading } from './reading/titles';
-import { cuesIn, cuesLeftBy, type Subject, type Subjects, subjectsOf } from './subjects';
+import { type Subject, type Subjects, subjectsOf } from './subjects';
 import type { HeadlineCluster, StorylineOf } from './types';
 
 /** A storyline ends when nothing has joined it for this long. */
@@ -28,9 +29,9 @@ class OpenStorylines<C extends HeadlineCluster> {
   place(cluster: C, reading: Reading): void {
     this.now = Date.parse(cluster.startedAt);
     const subjects = subjectsOf(reading, this.ourTeam);
-    const { game, isOpponentsPlayer } = subjects;
-    // To our fans, news of the opponent's players is news of the game.
-    const reported = isOpponentsPlayer && game && this.live(game) ? game : subjects.reported;
+    const { game, isOpponentsInjury } = subjects;
+    // To our fans, the opponent's injuries are news of the game.
+    const reported = isOpponentsInjury && game && this.live(game) ? game : subjects.reported;
     const storyline = reported
       ? this.forReport(reported, subjects, reading)
       : this.forOther(subjects, reading);
@@ -99,7 +100,6 @@ class OpenStorylines<C extends HeadlineCluster> {
 
   private about(subject: Subject): OpenStoryline<C> {
     const storyline = this.live(subject) ?? this.open(subject.kind, subject.name);
-
     this.bySubject.set(subject.key, storyline);
     return storyline;
   }

@@ -1,9 +1,8 @@
-import { RESULT } from './reading/gameGist';
 import { personKey } from './reading/people';
-import { hasRole, hasText, type Person, type Term, textsOf } from './reading/terms';
+import { hasRole, hasText, type Person, type Term } from './reading/terms';
 import type { Reading } from './reading/titles';
-import { GAME_WORDS, PLAY_WORDS } from './vocabulary/games';
-import { RARE_MOVES } from './vocabulary/moves';
+import { GAME_WORDS } from './vocabulary/games';
+import { INJURIES } from './vocabulary/moves';
 
 /** What a storyline can be about. */
 export interface Subject {
@@ -23,10 +22,8 @@ export interface Subjects {
   /** The one other team that it names, and whether it does so as our opponent. */
   game?: Subject;
   coversGame: boolean;
-  isOpponentsPlayer: boolean;
+  isOpponentsInjury: boolean;
 }
-
-const PLAYED = 'played';
 
 function personSubject(person: Person): Subject {
   return {
@@ -56,13 +53,11 @@ function peopleOf({ terms, people }: Reading): Person[] {
   return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
 }
 
-/** The team in "Bisons star WR Tavish Okonde". */
-function teamOf(person: Person | undefined, terms: readonly Term[]): string | undefined {
-  if (!person) return undefined;
-  const before = terms.slice(
-    0,
-    terms.findIndex((term) => term.person === person),
-  );
+/** The team in "Bisons star WR Tavish Okonde ruled out". */
+function injuredTeam({ terms, gist }: Reading): string | undefined {
+  if (!gist?.person || !gist.move || !(gist.move in INJURIES)) return undefined;
+  const at = terms.findIndex(({ person }) => person === gist.person);
+  const before = terms.slice(0, at);
   const last = before.findLast(({ role }) => role !== 'position' && role !== 'description');
   return last?.role === 'team' ? last.text : undefined;
 }
@@ -92,49 +87,6 @@ export function subjectsOf(reading: Reading, ourTeam: string | undefined): Subje
     people: peopleOf(reading).map(personSubject),
     game,
     coversGame: game !== undefined && speaksOfGame(terms),
-    isOpponentsPlayer: game !== undefined && teamOf(gist?.person, terms) === game.key,
+    isOpponentsInjury: game !== undefined && injuredTeam(reading) === game.key,
   };
-}
-
-function weeksIn(terms: readonly Term[]): string[] {
-  return terms.filter(({ facet }) => facet === 'week').map(({ text }) => `week ${text}`);
-}
-
-/** What a report leaves for later titles to find its storyline by, though they name nobody. */
-export function cuesLeftBy(
-  { terms, gist, teams }: Reading,
-  { kind }: Subject,
-  ourTeam: string | undefined,
-): string[] {
-  // To our fans, "the trade" is never one between two other teams.
-  if (teams.length > 0 && teams.every((team) => team !== ourTeam)) return [];
-  if (kind === 'game' || !gist?.move) {
-    const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
-    return [...weeksIn(terms), ...(isPlayed ? [PLAYED] : [])];
-  }
-  const partners = gist.move === 'trade' ? teams.filter((team) => team !== ourTeam) : [];
-  const position = gist.person?.position;
-  return [
-    ...partners,
-    ...(RARE_MOVES.includes(gist.move) ? [gist.move] : []),
-    ...(position ? [position] : []),
-  ];
-}
-
-/** The cues that a title has, the most telling first. */
-export function cuesIn({ terms, teams }: Reading, ourTeam: string | undefined): string[] {
-  if (
-    hasRole(terms, 'speculation') ||
-    hasText(terms, 'power rankings', 'playoff picture', 'fantasy')
-  )
-    return [];
-  const otherTeams = teams.filter((team) => team !== ourTeam);
-  const ofPerson = hasRole(terms, 'person')
-    ? []
-    : [...textsOf(terms, 'move'), ...textsOf(terms, 'position')];
-  const isOurs = otherTeams.length === 0 && hasRole(terms, 'team', 'person');
-  const ofGame = isOurs
-    ? [...weeksIn(terms), ...(hasText(terms, ...PLAY_WORDS) ? [PLAYED] : [])]
-    : [];
-  return [...otherTeams, ...ofGame, ...ofPerson];
 }

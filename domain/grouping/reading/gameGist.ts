@@ -45,41 +45,39 @@ function givesScore(terms: readonly Term[]): boolean {
 
 function resultGist(terms: readonly Term[], game: string | undefined): Gist | undefined {
   const report = { fact: game && `${RESULT} ${game}`, hints: [RESULT], echo: false };
+  const isStated = terms.some((term) => term.role === 'result' && statesResult(terms, term));
+  if (game && isStated) return report;
+  if (hasRole(terms, 'hedge', 'commentary') || hasText(terms, ...NOT_OF_RESULT)) return undefined;
+
   const isDecided = hasText(terms, 'win', 'loss');
   const hasScore = givesScore(terms) && (isDecided || !hasText(terms, 'lead', 'trail', 'quarter'));
   const hasOutcome = hasScore || isDecided;
-  if (game && terms.some((term) => term.role === 'result' && statesResult(terms, term)))
-    return report;
-  if (hasRole(terms, 'hedge', 'commentary') || hasText(terms, ...NOT_OF_RESULT)) return undefined;
-  if (hasRole(terms, 'move'))
-    return game && hasScore && !hasText(terms, 'after') ? report : undefined;
+  const tellsOutcome = game && hasOutcome && !hasText(terms, 'after');
+  if (hasRole(terms, 'move')) return tellsOutcome && hasScore ? report : undefined;
 
   const recap = terms.find(({ text }) => text === RESULT)?.word.spelling.folded;
   if (recap) return { ...report, echo: !game || (!hasOutcome && LOOSE_RECAPS.has(recap)) };
-  if (!game || !hasOutcome || hasText(terms, 'after') || terms.some(({ word }) => word.quoted))
-    return undefined;
+  if (!tellsOutcome || terms.some(({ word }) => word.quoted)) return undefined;
   if (hasRole(terms, 'person')) return hasScore ? { hints: [RESULT], echo: true } : undefined;
   return hasScore ? report : { hints: [RESULT], echo: false };
 }
 
+/** A preview is left to count as the predictions, or the channel, that it gives. */
+function marksOwnWork({ role, text }: Term): boolean {
+  return role === 'speculation' || (role === 'feature' && text !== 'preview');
+}
+
+/** The teams that it names, and ours where it goes without saying: "win over Bisons". */
+function teamsOf(terms: readonly Term[], ourTeam: string | undefined): string[] {
+  const teams = textsOf(terms, 'team');
+  if (!ourTeam || teams.length !== 1 || teams[0] === ourTeam) return teams;
+  return hasText(terms, 'vs', 'against', 'win', 'loss') ? [...teams, ourTeam] : teams;
+}
+
 /** The game and the kind of piece that a title is, if it is one that every outlet publishes. */
 export function gameGist(terms: readonly Term[], ourTeam: string | undefined): Gist | undefined {
-  // A preview that gives predictions, or the channel, counts as that.
-  if (
-    terms.some(
-      ({ role, text }) => role === 'speculation' || (role === 'feature' && text !== 'preview'),
-    )
-  )
-    return undefined;
-  const teams = textsOf(terms, 'team');
-  if (
-    ourTeam &&
-    teams.length === 1 &&
-    teams[0] !== ourTeam &&
-    hasText(terms, 'vs', 'against', 'win', 'loss')
-  )
-    teams.push(ourTeam);
-  if (teams.length > 2) return undefined;
+  const teams = teamsOf(terms, ourTeam);
+  if (teams.length > 2 || terms.some(marksOwnWork)) return undefined;
   const game = teams.length === 2 ? teams.sort().join(' ') : undefined;
 
   const pieces = textsOf(terms, 'piece').filter((piece) => piece !== RESULT);

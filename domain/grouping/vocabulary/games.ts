@@ -72,3 +72,6 @@ export const PLAY_WORDS = [
   'snap counts',
   'stock report',
 ];
+
+/** These mention many games and players, and are about none. */
+export const LEAGUE_WIDE = ['power rankings', 'playoff picture', 'fantasy'];

@@ -49,7 +49,7 @@ describe('finding', () => {
     ]);
   });
 
-  test('news of an opponent’s player belongs to the game', () => {
+  test('an opponent’s injury belongs to the game', () => {
     expect(outline(['How to watch Herons vs. Bisons', 'Bisons WR Milo Okonde ruled out'])).toEqual([
       ['game', 'Bisons', [1, 0]],
     ]);
