@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../time';
-import { isLive, sinceKickoff, type Game } from './game';
+import { hasStarted, isLive, sinceKickoff, type Game } from './game';
 
 // Every function here takes games in kickoff order.
 
@@ -13,17 +13,19 @@ const OFF_SEASON_AFTER_MS = 15 * DAY;
 
 function isAwaited(game: Game, now: Date): boolean {
   const allowance = game.kickoffTbd ? DAY : LONGEST_DELAY_MS;
-  return game.status === 'scheduled' && sinceKickoff(game, now) < allowance;
+  return !hasStarted(game) && sinceKickoff(game, now) < allowance;
 }
 
 /** Time left until scores can change: 0 during play, Infinity with no kickoff in sight. */
 export function untilGameTime(games: Game[], now: Date): number {
   if (games.some(isLive)) return 0;
-  const next = games.find((game) => isAwaited(game, now) && !game.kickoffTbd);
+  const next = games.find(
+    (game) => game.status === 'scheduled' && !game.kickoffTbd && isAwaited(game, now),
+  );
   return next ? Math.max(0, -sinceKickoff(next, now) - WARM_UP_MS) : Infinity;
 }
 
-/** The game on a fan's mind: a live one, else one just finished, else the next. */
+/** The game on a fan's mind: a live one, else one just finished, else the next, even if put off. */
 export function gameOfTheMoment(games: Game[], now: Date): Game | undefined {
   return (
     games.findLast(isLive) ??

@@ -26,7 +26,7 @@ export function statusLines(game: Game): [main: string, detail: string | null] {
 /** The game in a few words, such as who leads. */
 export function verdict(game: Game, sides: Sides, now: number): string | null {
   if (game.status === 'scheduled') return countdown(game, now);
-  if (game.status === 'postponed') return strings.awaitingDate;
+  if (game.status === 'postponed') return strings.putOff;
   if (game.lapsed) return strings.lastScore;
   const ended = game.status === 'final';
   const leader = sides.find(({ margin }) => margin > 0);

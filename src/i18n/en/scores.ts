@@ -28,7 +28,7 @@ export const scoresStrings = {
   wins: (team: string, points: number): string => `${team} win by ${points}`,
   level: 'All tied up',
   endedLevel: 'It ends in a tie',
-  awaitingDate: 'This game will be rescheduled',
+  putOff: 'Not going ahead as scheduled',
   awaitingTime: 'Kickoff time to be announced',
   kickoffIn: (count: number, unit: 'day' | 'hour' | 'minute'): string =>
     `Kickoff in ${counted(count, unit)}`,

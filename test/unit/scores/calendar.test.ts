@@ -30,6 +30,12 @@ test('a result leads the screen and the strip for 36 hours, and then the next ga
   expect(teamGameStatus(games, at(37 * HOURS)).game?.id).toBe('WSH-KC');
 });
 
+test('the strip tells of a postponement until its kickoff is well past', () => {
+  const games = [game('DAL@WSH', { status: 'postponed' }), game('WSH@KC', { week: 12 })];
+  expect(teamGameStatus(games, at(5 * HOURS)).game?.status).toBe('postponed');
+  expect(teamGameStatus(games, at(7 * HOURS)).game?.id).toBe('WSH-KC');
+});
+
 test('the off-season shows the last week played and no strip, until a new schedule is out', () => {
   const played = [game('DAL@WSH', final(7, 9))];
   expect(scoresStatus(played, at(14 * DAYS), '').offSeason).toBe(false);
