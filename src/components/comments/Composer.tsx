@@ -81,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
     ...GROWS_WITH_TEXT,
     flex: 1,
     minHeight: sizes.target,
-    maxHeight: sizes.target * 3,
+    maxHeight: sizes.target * 2.75,
     paddingHorizontal: spacing.lg,
     paddingVertical: (sizes.target - typography.body.lineHeight) / 2,
     borderRadius: sizes.target / 2,

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Comment, ThreadRow } from '@domain/community/comments';
 import { commonStrings } from '@/i18n/en/common';
@@ -9,11 +9,14 @@ import type { LiveThread } from '@/store/useThread';
 import { spacing } from '@/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
 import { MarkLoader } from '../MarkLoader';
 import { CommentRow } from './CommentRow';
 
 /** A reader this close to the end, in screens, is carried along as comments arrive. */
 const FOLLOW_NEW_COMMENTS = { autoscrollToBottomThreshold: 0.1 };
+
+const ROWS_WORTH_A_JUMP = 5;
 
 interface ThreadListProps {
   thread: LiveThread;
@@ -30,32 +33,49 @@ export function ThreadList({ thread, header, onMenu }: ThreadListProps): ReactNo
     if (justWritten) list.current?.scrollToEnd({ animated: true });
   }, [justWritten]);
 
+  const [lastInView, setLastInView] = useState(Infinity);
+  const noteView = useCallback(({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) => {
+    setLastInView(viewableItems.at(-1)?.index ?? Infinity);
+  }, []);
+
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={({ comment }) => comment.id}
-      renderItem={({ item }) => <CommentRow {...item} onMenu={onMenu} />}
-      maintainVisibleContentPosition={FOLLOW_NEW_COMMENTS}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {earlier !== 'none' && (
-            <Button
-              compact
-              variant="tinted"
-              icon="arrow-up"
-              label={commentStrings.showEarlier}
-              busy={earlier === 'loading'}
-              onPress={loadEarlier}
-              style={styles.earlier}
-            />
-          )}
-        </View>
-      }
-      ListFooterComponent={<ThreadState thread={thread} />}
-    />
+    <View style={styles.thread}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ comment }) => comment.id}
+        renderItem={({ item }) => <CommentRow {...item} onMenu={onMenu} />}
+        maintainVisibleContentPosition={FOLLOW_NEW_COMMENTS}
+        onViewableItemsChanged={noteView}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {earlier !== 'none' && (
+              <Button
+                compact
+                variant="tinted"
+                icon="arrow-up"
+                label={commentStrings.showEarlier}
+                busy={earlier === 'loading'}
+                onPress={loadEarlier}
+                style={styles.earlier}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={<ThreadState thread={thread} />}
+      />
+      {rows.length - lastInView > ROWS_WORTH_A_JUMP && (
+        <IconButton
+          variant="filled"
+          icon="arrow-down"
+          label={commentStrings.jumpToLatest}
+          onPress={() => list.current?.scrollToEnd({ animated: true })}
+          style={styles.jump}
+        />
+      )}
+    </View>
   );
 }
 
@@ -96,6 +116,8 @@ function ThreadState({
 }
 
 const styles = StyleSheet.create({
+  thread: { flex: 1 },
+  jump: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
   earlier: { alignSelf: 'center' },
 });

@@ -34,5 +34,5 @@ export function TagCounts({ cluster }: TagCountsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: spacing.xs },
 });

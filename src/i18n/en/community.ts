@@ -33,9 +33,9 @@ export const tagStrings = {
 };
 
 export const commentStrings = {
-  count: (count: number): string => counted(count, 'comment'),
   openStory: (headline: string): string => `Open the story: ${headline}`,
   showEarlier: 'Show earlier comments',
+  jumpToLatest: 'Jump to the latest comment',
   emptyTitle: 'No comments yet',
   emptyHint: 'Be the first to say what you think.',
   offlineTitle: 'Comments need a connection',

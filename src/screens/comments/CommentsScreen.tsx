@@ -13,6 +13,7 @@ import { Hairline } from '@/components/Hairline';
 import { Screen } from '@/components/Screen';
 import { commentStrings } from '@/i18n/en/community';
 import { screenTitles } from '@/i18n/en/navigation';
+import { storyStrings } from '@/i18n/en/story';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLiveCluster } from '@/store/clusterStore';
 import { useSessionStore } from '@/store/sessionStore';
@@ -29,7 +30,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactNode {
   const pausedUntil = suspensionEnd(user, new Date(useNow()));
   const [menuFor, setMenuFor] = useState<Comment | null>(null);
 
-  const subtitle = cluster?.commentCount ? commentStrings.count(cluster.commentCount) : undefined;
+  const subtitle = cluster?.commentCount ? storyStrings.comments(cluster.commentCount) : undefined;
   return (
     <Screen title={screenTitles.Comments} subtitle={subtitle}>
       {missing ? (

@@ -3,11 +3,15 @@ import * as v from 'valibot';
 import type { TagChange } from '@domain/community/tagChange';
 import type { Cluster } from '@domain/news/cluster';
 import { TagTypeSchema, type TagType } from '@domain/tags';
+import { MINUTE } from '@domain/time';
 import { appServices } from '@/platform/appServices';
 import { reachBackend } from '../connection';
 import { parseDocuments, watchDocument } from '../documents';
 import { watchCluster } from '../newsDocuments';
 import { writeNow } from './writeNow';
+
+/** A tag is never counted if another of the fan's devices replaces it first. */
+const LONGEST_WAIT_MS = 2 * MINUTE;
 
 const TagSchema = v.object({ type: TagTypeSchema });
 
@@ -43,13 +47,23 @@ export function whenCounted(
   uid: string,
   onCounted: (cluster: Cluster | null) => void,
 ): () => void {
-  let stop = watchDocument(`countedTags/${tagId(clusterId, uid)}`, TagSchema, (counted) => {
-    if ((counted?.type ?? null) !== type) return;
+  const giveUp = setTimeout(readCluster, LONGEST_WAIT_MS);
+  let stopWatching = watchDocument(`countedTags/${tagId(clusterId, uid)}`, TagSchema, (counted) => {
+    if ((counted?.type ?? null) === type) readCluster();
+  });
+
+  function readCluster(): void {
     stop();
-    stop = watchCluster(clusterId, (cluster) => {
+    stopWatching = watchCluster(clusterId, (cluster) => {
       stop();
       onCounted(cluster);
     });
-  });
-  return () => stop();
+  }
+
+  function stop(): void {
+    clearTimeout(giveUp);
+    stopWatching();
+  }
+
+  return stop;
 }
