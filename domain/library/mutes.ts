@@ -57,6 +57,7 @@ export function mutedWordFault(text: string, { words }: Mutes): MutedWordFault |
 
 // Plurals match one way only: muting "Daniels" must not hide Daniel Jones, as a stem would.
 function mentions(spacedTitle: string, phrase: string): boolean {
+  if (!spacedTitle.includes(phrase.slice(0, -1))) return false;
   const plural = /(s|x|z|ch|sh)$/.test(phrase)
     ? `${phrase}es`
     : `${phrase.replace(/([^aeiou])y$/, '$1ie')}s`;
