@@ -16,7 +16,7 @@ interface Spelling {
   endsQuote: boolean;
 }
 
-export interface Clause {
+interface Clause {
   question: boolean;
   /** Whether it has lower-case words, so that a capital marks a name. */
   sentenceCase: boolean;
