@@ -103,7 +103,8 @@ service cloud.firestore {
         return hasExactly(fields.concat(['removed', 'revision', 'changeIds', 'updatedAt']))
           && incoming().removed == removed
           && incoming().revision is int
-          && incoming().revision >= 1
+          // A device that has not seen the latest change cannot write over it.
+          && incoming().revision > (resource == null ? 0 : resource.data.revision)
           && incoming().changeIds is list
           && incoming().changeIds.size() <= 8
           && isText(incoming().changeIds.join(''), 1, 8 * 64)

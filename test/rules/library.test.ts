@@ -15,14 +15,19 @@ import { acceptedForgeries, isAllowed, openRules } from '../support/rules';
 const { as, whoMay } = await openRules();
 
 const TIME = '2026-11-08T18:00:00.000Z';
-const SYNC = { removed: false, revision: 1, changeIds: ['change-1'], updatedAt: serverTimestamp() };
-const TOMBSTONE = { ...SYNC, removed: true };
+let latestRevision = 0;
+const sync = () => ({
+  removed: false,
+  revision: ++latestRevision,
+  changeIds: ['change-1'],
+  updatedAt: serverTimestamp(),
+});
+const tombstone = () => ({ ...sync(), removed: true });
 const text = (length) => 'x'.repeat(length);
 
 const SYNC_FORGERIES = [
   { removed: 'no' },
-  { revision: 0 },
-  { revision: 1.5 },
+  { revision: 1_000_000.5 },
   { changeIds: [] },
   { changeIds: Array(9).fill('change') },
   { changeIds: [text(600)] },
@@ -86,8 +91,8 @@ describe.each([
   },
 ])('$list', ({ list, entry, forgeries }) => {
   const item = (db, uid = 'owner') => doc(db, 'users', uid, list, 'item');
-  const add = (db, uid) => setDoc(item(db, uid), { ...entry(uid), ...SYNC });
-  const remove = (db, uid) => setDoc(item(db, uid), TOMBSTONE);
+  const add = (db, uid) => setDoc(item(db, uid), { ...entry(uid), ...sync() });
+  const remove = (db, uid) => setDoc(item(db, uid), tombstone());
 
   test('are read by their owner alone, also while suspended', async () => {
     expect(await whoMay((db) => getDoc(item(db)))).toEqual(['owner']);
@@ -107,17 +112,25 @@ describe.each([
     expect(await whoMay((db) => deleteDoc(item(db)))).toEqual([]);
   });
 
+  test('are written over only by a later revision, so a removal never comes back', async () => {
+    const ref = item(as('other'), 'other');
+    const addAt = (revision) => isAllowed(setDoc(ref, { ...entry('other'), ...sync(), revision }));
+    expect([await addAt(0), await addAt(1), await addAt(1)]).toEqual([false, true, false]);
+    await setDoc(ref, { ...tombstone(), revision: 2 });
+    expect([await addAt(1), await addAt(2), await addAt(3)]).toEqual([false, false, true]);
+  });
+
   test('hold no forged, extra or missing field', async () => {
     const write = (data) => setDoc(item(as('owner')), data);
     const all = [...forgeries, ...SYNC_FORGERIES, { removed: true }];
-    expect(await acceptedForgeries(write, { ...entry('owner'), ...SYNC }, all)).toEqual([]);
-    expect(await acceptedForgeries(write, TOMBSTONE, [{ removed: false }])).toEqual([]);
+    expect(await acceptedForgeries(write, { ...entry('owner'), ...sync() }, all)).toEqual([]);
+    expect(await acceptedForgeries(write, tombstone(), [{ removed: false }])).toEqual([]);
   });
 });
 
 test('a fan cannot block themselves', async () => {
   const block = { blockerId: 'owner', blockedId: 'owner', blockedName: 'Me', createdAt: TIME };
-  const write = setDoc(doc(as('owner'), 'users/owner/userBlocks/owner'), { ...block, ...SYNC });
+  const write = setDoc(doc(as('owner'), 'users/owner/userBlocks/owner'), { ...block, ...sync() });
   expect(await isAllowed(write)).toBe(false);
 });
 
@@ -125,7 +138,7 @@ test('a hundred stories saved in one commit stay within the limits on rules', as
   const batch = writeBatch(as('owner'));
   for (let index = 0; index < 100; index++) {
     const story = { ...savedStory('owner', `s${index}`), imageUrl: 'https://news.example/a.jpg' };
-    batch.set(doc(as('owner'), `users/owner/savedStories/s${index}`), { ...story, ...SYNC });
+    batch.set(doc(as('owner'), `users/owner/savedStories/s${index}`), { ...story, ...sync() });
   }
   expect(await isAllowed(batch.commit())).toBe(true);
 });
