@@ -19,8 +19,8 @@ jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo 
 
 const mockInject = jest.fn();
 jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   return {
     WebView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({ injectJavaScript: mockInject }), []);

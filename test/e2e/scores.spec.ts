@@ -5,6 +5,7 @@ import { refreshScores } from '../../functions/src/scores/refreshScores';
 import { expectAccessible } from '../support/accessibility';
 import { standIn, urlOf } from '../support/backend';
 import { expect, test } from '../support/e2e';
+import { expectOnDevice } from '../support/feed/screen';
 import { goOffline } from '../support/network';
 import { clockFrom } from '../support/scores/fixtureFeed';
 import { CATALOGUE, at, final, live, report } from '../support/scores/games';
@@ -93,6 +94,7 @@ test('the last scores stay with their time when the provider or the connection f
   await expect(strip).toContainText('Q2');
   await expectAccessible(page);
 
+  await expectOnDevice(page, '"id":"teamGame"');
   await goOffline(page);
   await page.reload();
   await expect(strip).toContainText('Updated 01:08 PM');

@@ -6,6 +6,7 @@ import { youTubeClient } from '../../functions/src/videos/youTube';
 import { expectAccessible } from '../support/accessibility';
 import { standIn, urlOf } from '../support/backend';
 import { expect, test } from '../support/e2e';
+import { expectOnDevice } from '../support/feed/screen';
 import { goOffline } from '../support/network';
 import { CATALOGUE } from '../support/scores/games';
 import { channel } from '../support/videos/channels';
@@ -86,6 +87,7 @@ test('old videos stay under a retry when YouTube or the connection fails', async
     await expect(retry).toBeHidden();
   }
 
+  await expectOnDevice(page, 'Clip team-1');
   await goOffline(page);
   await page.reload();
   await expect(card(page, 1)).toBeVisible();
