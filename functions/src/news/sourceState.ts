@@ -24,7 +24,7 @@ export interface SourceState {
 }
 
 /** The feed as it was, by which work is spared at three depths: download, parse and look-up. */
-export interface LastRead {
+interface LastRead {
   /** A digest of what in the catalogue decides an item's fate. A change has the feed read afresh. */
   rules: string;
   validators: Validators;

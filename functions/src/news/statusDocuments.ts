@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { topStorylines } from '@domain/grouping/topStorylines';
-import type { StorylineOf } from '@domain/grouping/types';
+import type { HeadlineCluster, StorylineOf } from '@domain/grouping/types';
 import { newestFirst, type Cluster } from '@domain/news/cluster';
 import { MAX_ARRIVALS, type Arrival, type NewsStatus, type TopStories } from '@domain/news/status';
 import { outlineOf, type Archive, type ClusterOutline } from './archive';
@@ -68,7 +68,7 @@ function forTheApp(cluster: Cluster): Cluster {
 }
 
 /** The storylines take turns to keep their most covered cluster, until the budget is spent. */
-function withinBudget<C extends ClusterOutline>(
+function withinBudget<C extends HeadlineCluster>(
   storylines: StorylineOf<C>[],
   budget: number,
   costOf: (cluster: C) => number,

@@ -48,6 +48,7 @@ test('names itself, and hands validators back unchanged', async () => {
   });
   expect(handler.mock.lastCall![0].headers).toMatchObject({
     'user-agent': 'Hashmark/1.0 (feed reader; +https://fans.example)',
+    connection: 'close',
     'if-none-match': validators.etag,
     'if-modified-since': validators.lastModified,
   });

@@ -74,6 +74,8 @@ export class FeedClient {
     this.agent = new Agent({
       connect: guardedConnector(allowsAddress, timeLimitMs),
       maxResponseSize: MAX_FEED_BYTES,
+      // No keep-alive: a server may close an idle connection just as it is used again.
+      pipelining: 0,
     });
   }
 

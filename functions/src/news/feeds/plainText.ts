@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from 'entities';
-import { Parser } from 'htmlparser2';
+import { Parser, type Handler } from 'htmlparser2';
 import { MAX_FIELD_LENGTH } from './rawFeed';
 
 /** Elements that sit within a line, so that no space belongs around them. */
@@ -14,7 +14,12 @@ const INVISIBLE = /[\u00ad\u200b\u202a-\u202e\u2066-\u2069\p{Cs}]/gu;
 const UNTIDY_SPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
 
 /** Counters, share buttons and emoji, which feeds send as images. */
-const NOT_A_PICTURE = /^data:|\/~f?[fr]\/|\/emoji\/|\/smilies\/|gravatar\.com|doubleclick\.net/i;
+const NOT_PICTURES = [
+  /^data:/i,
+  /\/(~r|~ff|emoji|smilies)\//i,
+  /(gravatar\.com|doubleclick\.net)\//i,
+  /\/(facebook|twitter|email|share|rss|pixel|spacer)\.(gif|png)/i,
+];
 const MIN_PICTURE_SIDE = 50;
 /** The parser slows with depth, and no summary lies deeper than this. */
 const MAX_HTML_DEPTH = 100;
@@ -39,31 +44,40 @@ export function tidy(text: string, maxLength: number): string {
 
 /** The text and the first picture of a piece of HTML. */
 export function readHtml(html: string): { text: string; picture?: string } {
-  let text = '';
-  let picture: string | undefined;
-  let depth = 0;
-  let skipping = 0;
-  const pass = (tag: string, step: number): void => {
-    depth += step;
-    if (depth > MAX_HTML_DEPTH) parser.pause();
-    if (NOT_PROSE.includes(tag)) skipping += step;
-    if (!INLINE.includes(tag)) text += ' ';
-  };
-  const parser = new Parser({
-    onopentag(tag, attributes) {
-      if (tag === 'img' && isPicture(attributes)) picture ??= attributes.src;
-      pass(tag, 1);
-    },
-    onclosetag: (tag) => pass(tag, -1),
-    ontext(piece) {
-      if (skipping <= 0) text += piece;
-    },
-  });
-  parser.end(html.slice(0, MAX_FIELD_LENGTH));
-  return { text, picture };
+  const reader = new HtmlReader();
+  reader.parser.end(html.slice(0, MAX_FIELD_LENGTH));
+  return reader;
+}
+
+class HtmlReader implements Partial<Handler> {
+  readonly parser = new Parser(this);
+  text = '';
+  picture?: string;
+  private depth = 0;
+  private skipping = 0;
+
+  onopentag(tag: string, attributes: Record<string, string>): void {
+    if (tag === 'img' && isPicture(attributes)) this.picture ??= attributes.src;
+    this.pass(tag, 1);
+  }
+
+  onclosetag(tag: string): void {
+    this.pass(tag, -1);
+  }
+
+  ontext(piece: string): void {
+    if (this.skipping <= 0) this.text += piece;
+  }
+
+  private pass(tag: string, step: number): void {
+    this.depth += step;
+    if (this.depth > MAX_HTML_DEPTH) this.parser.pause();
+    if (NOT_PROSE.includes(tag)) this.skipping += step;
+    if (!INLINE.includes(tag)) this.text += ' ';
+  }
 }
 
 function isPicture({ src, width, height }: Record<string, string>): boolean {
   const isTiny = [width, height].some((side) => parseInt(side ?? '', 10) < MIN_PICTURE_SIDE);
-  return !!src && !isTiny && !NOT_A_PICTURE.test(src);
+  return !!src && !isTiny && !NOT_PICTURES.some((form) => form.test(src));
 }

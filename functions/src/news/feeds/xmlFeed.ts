@@ -74,13 +74,16 @@ function permalinkOf(fields: XmlField[]): string | undefined {
   return guid && (claim ? claim === 'true' : isWebUrl(guid.text)) ? guid.text : undefined;
 }
 
+function named(fields: XmlField[], wanted: string): XmlField[] {
+  return fields.filter(({ name }) => name === wanted);
+}
+
 function imageOf(fields: XmlField[]): string | undefined {
-  const named = (wanted: string): XmlField[] => fields.filter(({ name }) => name === wanted);
   const [best] = [
-    ...named('media:content').filter(isImage).sort(widestFirst),
-    ...named('media:thumbnail').sort(widestFirst),
-    ...[...named('enclosure'), ...linksOf(fields, 'enclosure')].filter(isImage),
-    ...named('itunes:image'),
+    ...named(fields, 'media:content').filter(isImage).sort(widestFirst),
+    ...named(fields, 'media:thumbnail').sort(widestFirst),
+    ...[...named(fields, 'enclosure'), ...linksOf(fields, 'enclosure')].filter(isImage),
+    ...named(fields, 'itunes:image'),
   ];
   return best?.attributes.url ?? best?.attributes.href;
 }
