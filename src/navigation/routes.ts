@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type ScreenParams = {
+type ScreenParams = {
   Feed: undefined;
   MyFeed: undefined;
   Scores: undefined;

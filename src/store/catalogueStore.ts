@@ -34,7 +34,7 @@ export function startCatalogue(): void {
 }
 
 /** A source that has left the team file is named by its article's site. */
-export function sourceNameOf({ sourceId, url }: Attributed): string {
+function sourceNameOf({ sourceId, url }: Attributed): string {
   const source = useCatalogueStore.getState().sources.get(sourceId);
   return source?.name ?? /\/\/(?:www\.)?([^/:?#]+)/.exec(url)?.[1] ?? sourceId;
 }

@@ -19,7 +19,7 @@ export const openTab = (page: Page, name: string): Promise<void> =>
   page.getByRole('tab', { name, exact: true }).tap();
 
 /** The drawn headlines from top to bottom, which a recycling list's own order is not. */
-export function headlinesInOrder(page: Page): Promise<string[]> {
+function headlinesInOrder(page: Page): Promise<string[]> {
   return headlines(page).evaluateAll((nodes) =>
     nodes
       .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
