@@ -10,7 +10,8 @@ import { isTooLate, type Alert } from '../shared/alerts';
 import { expiryAfter } from '../shared/db';
 import { audiencesOf } from './recipient';
 
-const RECIPIENTS_PER_PAGE = 500;
+/** About a second's work. A smaller page would spend longer on starting its function. */
+const RECIPIENTS_PER_PAGE = 2000;
 const MAX_QUERY_VALUES = 30;
 const ID_PREFIX_DIGITS = 8;
 

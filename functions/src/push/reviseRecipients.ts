@@ -1,30 +1,29 @@
 import { GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
-import { storedRecipient, type Recipient } from './recipient';
+import type { Recipient } from './recipient';
 
 const OVERTAKEN = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
 /**
- * Applies `revise` to each recipient atomically, and resolves to those that it changed.
+ * Writes what `revise` gives for each recipient, atomically, and resolves to those that changed.
  * Each write is conditional on the version that was read. Unlike a transaction, that locks nothing,
  * and only the recipients that a concurrent story got to first are read again.
  */
 export async function reviseRecipients(
   db: Firestore,
   snapshots: DocumentSnapshot[],
-  revise: (recipient: Recipient) => Recipient | null,
-  now: Date,
+  revise: (recipient: Recipient) => Partial<Recipient> | null,
 ): Promise<Recipient[]> {
   const writer = db.bulkWriter({ throttling: false });
   const revised: Recipient[] = [];
   const overtaken: DocumentSnapshot[] = [];
 
   const writes = snapshots.map(async (snapshot) => {
-    const next = snapshot.exists && revise(snapshot.data() as Recipient);
-    if (!next) return;
+    const recipient = snapshot.data() as Recipient | undefined;
+    const change = recipient && revise(recipient);
+    if (!change) return;
     try {
-      const unchanged = { lastUpdateTime: snapshot.updateTime };
-      await writer.update(snapshot.ref, { ...storedRecipient(next, now) }, unchanged);
-      revised.push(next);
+      await writer.update(snapshot.ref, change, { lastUpdateTime: snapshot.updateTime });
+      revised.push({ ...recipient, ...change });
     } catch (error) {
       if (!OVERTAKEN.includes((error as { code: GrpcStatus }).code)) throw error;
       overtaken.push(snapshot);
@@ -34,5 +33,5 @@ export async function reviseRecipients(
 
   if (overtaken.length === 0) return revised;
   const current = await db.getAll(...overtaken.map(({ ref }) => ref));
-  return [...revised, ...(await reviseRecipients(db, current, revise, now))];
+  return [...revised, ...(await reviseRecipients(db, current, revise))];
 }

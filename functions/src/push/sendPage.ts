@@ -8,7 +8,7 @@ import { SECOND } from '@domain/time';
 import { isTooLate } from '../shared/alerts';
 import { deliveriesFor, type AlertStory, type DeviceDelivery } from './deliveries';
 import { readRecipients, type AlertPage } from './pages';
-import type { Recipient } from './recipient';
+import { storedRecipient, type Recipient } from './recipient';
 import { reviseRecipients } from './reviseRecipients';
 
 export const PAGE_TIMEOUT_SECONDS = 120;
@@ -76,11 +76,11 @@ async function admitDeliveries(
   const owedTo = (recipient: Recipient): DeviceDelivery[] =>
     deliveriesFor(recipient, story).filter(({ installId }) => !reached.has(installId));
 
-  const admit = (recipient: Recipient): Recipient | null => {
+  const admit = (recipient: Recipient): Partial<Recipient> | null => {
     const ledger = admitPush(recipient.ledger, story.id, now.getTime());
-    return ledger && owedTo(recipient).length > 0 ? { ...recipient, ledger } : null;
+    return ledger && owedTo(recipient).length > 0 ? { ledger } : null;
   };
-  return (await reviseRecipients(db, recipients, admit, now)).flatMap(owedTo);
+  return (await reviseRecipients(db, recipients, admit)).flatMap(owedTo);
 }
 
 async function send(
@@ -103,7 +103,8 @@ async function dropDevices(
   if (deadTokens.size === 0) return;
   const drop = (recipient: Recipient): Recipient | null => {
     const devices = recipient.devices.filter(({ token }) => !deadTokens.has(token));
-    return devices.length < recipient.devices.length ? { ...recipient, devices } : null;
+    if (devices.length === recipient.devices.length) return null;
+    return storedRecipient({ ...recipient, devices }, now);
   };
-  await reviseRecipients(db, recipients, drop, now);
+  await reviseRecipients(db, recipients, drop);
 }

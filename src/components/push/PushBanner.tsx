@@ -86,6 +86,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: sizes.form,
     flexDirection: 'row',
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     boxShadow: colors.raisedEdge,
   },

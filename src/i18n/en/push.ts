@@ -5,7 +5,7 @@ export const pushStrings = {
   masterDetail: 'On this device',
   notifyMeOf: 'Notify me of',
   breaking: 'Breaking news',
-  breakingDetail: 'The big stories, as they break',
+  breakingDetail: 'Only the biggest stories',
   topics: 'Players and subjects',
   topicsDetail: (count: number): string =>
     count === 0 ? 'Choose them in Topics' : `New stories about ${counted(count, 'topic')}`,

@@ -63,7 +63,7 @@ export function NotificationsScreen(): ReactNode {
             }
           />
           <ListRow
-            icon="pricetags"
+            icon="star"
             label={pushStrings.topics}
             detail={pushStrings.topicsDetail(settings.enabled ? topicCount : 0)}
             leadsTo="screen"

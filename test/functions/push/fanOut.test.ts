@@ -36,11 +36,11 @@ describe('who is pushed', () => {
 
   test('a large audience is divided into pages that leave nobody out', async () => {
     const push = pushServer();
-    await push.registerCrowd(501);
+    await push.registerCrowd(2001);
     expect(await push.plan('trade')).toHaveLength(2);
     await push.fanOut('trade');
-    expect(push.sent).toHaveLength(501);
-    expect(new Set(push.tokens()).size).toBe(501);
+    expect(push.sent).toHaveLength(2001);
+    expect(new Set(push.tokens()).size).toBe(2001);
   });
 
   test('an alert that nobody wants makes no page', async () => {
