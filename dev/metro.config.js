@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const clearStaleSiteData = require('./launcher/clearStaleSiteData');
 
 const root = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
@@ -10,5 +11,7 @@ const rootPattern = root.replace(/\W/g, '\\$&');
 config.resolver.blockList.push(
   new RegExp(`^${rootPattern}/(\\.cache|\\.data|test-results|dev/dist|dev/functions/lib)/`),
 );
+
+config.server.enhanceMiddleware = clearStaleSiteData(process.env.DEV_DATA_ID);
 
 module.exports = config;

@@ -7,7 +7,7 @@ import type { StoredData } from './storedData';
 
 // Expo's progress, and what React Native logs at every start.
 const ROUTINE =
-  /^\s*$|^Waiting on|^Logs for your|Bundled \d|[▓░]|React DevTools|Running application/;
+  /^\s*$|^Waiting on|^Logs for your|Bundled \d|[▓░]|React DevTools|Running application|"rootTag"|^Development-level|^Performance opt/;
 
 /** Starts Expo's server on the dev entry, and passes on what the app and the bundler report. */
 export async function startApp(data: StoredData, { host }: Network): Promise<Service> {
@@ -23,7 +23,11 @@ export async function startApp(data: StoredData, { host }: Network): Promise<Ser
       host === LOOPBACK ? '--localhost' : '--lan',
     ],
     cwd: fromRoot('dev'),
-    env: { EXPO_PUBLIC_DEV_HOST: host, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    env: {
+      EXPO_PUBLIC_DEV_HOST: host,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      DEV_DATA_ID: String(data.startedAt.getTime()),
+    },
     logFile: path.join(data.directory, 'app.log'),
     readyLine: /^Waiting on/,
     onLine: (line) => started && !ROUTINE.test(line) && console.log(line),

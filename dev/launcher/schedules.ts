@@ -1,4 +1,5 @@
 import { MINUTE } from '@domain/time';
+import { database } from '../../functions/src/shared/db';
 import { beforeExit } from '../backend/command';
 import { runScheduledFunction } from '../backend/scheduled';
 import { DEV_PORTS } from '../ports';
@@ -11,6 +12,7 @@ const DEMO_MINUTES = { ...SCHEDULE_MINUTES, pollNews: 1 };
 
 /** Stands in for Cloud Scheduler. Runs each job at once, and resolves after the first news poll. */
 export async function startSchedules(demo: boolean): Promise<void> {
+  await releaseLeases();
   const firstRuns = new Map<string, Promise<void>>();
   for (const [name, minutes] of Object.entries(demo ? DEMO_MINUTES : SCHEDULE_MINUTES)) {
     // A function that fails has logged why, and gets another try at its next turn.
@@ -20,4 +22,10 @@ export async function startSchedules(demo: boolean): Promise<void> {
     firstRuns.set(name, run());
   }
   await firstRuns.get('pollNews');
+}
+
+/** A job that the last Ctrl-C cut short would otherwise be skipped until its lease ran out. */
+async function releaseLeases(): Promise<void> {
+  const { docs } = await database().collection('jobs').get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ leasedUntil: null })));
 }
