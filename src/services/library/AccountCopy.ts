@@ -37,6 +37,7 @@ export class AccountCopy<T> {
   private loading?: Promise<void>;
   private cursor?: Cursor;
   private live = false;
+  private caughtUp = false;
   private stopWatching?: () => void;
   private closed = false;
   private allStored = true;
@@ -73,6 +74,7 @@ export class AccountCopy<T> {
   setLive(live: boolean): void {
     if (live === this.live) return;
     this.live = live;
+    this.caughtUp = false;
     this.stopWatching?.();
     this.keepWatching();
   }
@@ -87,7 +89,12 @@ export class AccountCopy<T> {
   async commit(changes: readonly Change<T>[]): Promise<void> {
     const outcome: AccountEntries<T> = new Map();
     let clockError: number | undefined;
-    const entryIds = changes.map(({ entryId }) => entryId);
+    // A batch doesn't read what a current copy says is absent. Should another device have just
+    // written it, the rules refuse the stale revision, and the merge tries that entry alone.
+    const trustCopy = this.caughtUp && changes.length > 1;
+    const entryIds = changes
+      .map(({ entryId }) => entryId)
+      .filter((entryId) => !trustCopy || this.entries.has(entryId));
     await this.deps.server.transact(this.shelf, entryIds, async (current) => {
       const writes: AccountEntries<T> = new Map();
       for (const change of changes) {
@@ -119,7 +126,10 @@ export class AccountCopy<T> {
       const stop = this.deps.server.watch(
         this.shelf,
         this.cursor,
-        (entries, cursor) => void this.accept(entries, cursor),
+        ({ changed, cursor, caughtUp }) => {
+          this.caughtUp = caughtUp;
+          void this.accept(changed, cursor);
+        },
         reject,
       );
       this.stopWatching = () => {

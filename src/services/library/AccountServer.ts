@@ -15,6 +15,14 @@ export type AccountEntries<T> = Map<string, AccountEntry<T>>;
 /** With when the server last wrote each, in milliseconds. */
 export type DatedEntries<T> = Map<string, { entry: AccountEntry<T>; updatedAt: number }>;
 
+export interface ShelfReport<T> {
+  changed: AccountEntries<T>;
+  /** Every change up to here has been reported. */
+  cursor: Cursor | undefined;
+  /** Whether there is nothing more to report for now. */
+  caughtUp: boolean;
+}
+
 export interface AccountShelf<T> {
   uid: string;
   kind: ShelfKind<T>;
@@ -32,7 +40,7 @@ export interface AccountServer {
   watch<T>(
     shelf: AccountShelf<T>,
     cursor: Cursor | undefined,
-    onChanges: (entries: AccountEntries<T>, cursor: Cursor | undefined) => void,
+    onReport: (report: ShelfReport<T>) => void,
     onError: (error: unknown) => void,
   ): () => void;
   /** The time by the server's clock, in milliseconds. */

@@ -13,13 +13,14 @@ import {
   type CollectionReference,
   type DocumentData,
   type DocumentSnapshot,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import * as v from 'valibot';
 import type { AccountEntry } from '@domain/library/changes';
 import { appServices } from '@/platform/appServices';
 import { reachBackend } from '../connection';
 import { serverTime } from '../serverClock';
-import type { AccountServer, AccountShelf, Cursor } from './AccountServer';
+import type { AccountServer, AccountShelf, Cursor, ShelfReport } from './AccountServer';
 
 /** A listener starts afresh once it holds this many, since each reconnection bills all it holds. */
 const PAGE_SIZE = 500;
@@ -48,6 +49,17 @@ function cursorAt(snapshot: DocumentSnapshot): Cursor {
   return { seconds, nanoseconds, entryId: snapshot.id };
 }
 
+function toReport<T>(shelf: AccountShelf<T>, snapshot: QuerySnapshot): ShelfReport<T> {
+  // An answer from Firestore's cache may have gaps, so it never moves the cursor.
+  const complete = !snapshot.metadata.fromCache;
+  const last = complete ? snapshot.docs.at(-1) : undefined;
+  return {
+    changed: new Map(snapshot.docChanges().map((one) => [one.doc.id, toEntry(shelf, one.doc)])),
+    cursor: last && cursorAt(last),
+    caughtUp: complete && snapshot.size < PAGE_SIZE,
+  };
+}
+
 export const firestoreServer: AccountServer = {
   now: serverTime,
 
@@ -73,7 +85,7 @@ export const firestoreServer: AccountServer = {
       ),
     ),
 
-  watch(shelf, start, onChanges, onError) {
+  watch(shelf, start, onReport, onError) {
     const listen = (from: Cursor | undefined): (() => void) => {
       const after = from
         ? [startAfter(new Timestamp(from.seconds, from.nanoseconds), from.entryId)]
@@ -88,14 +100,11 @@ export const firestoreServer: AccountServer = {
         ),
         { includeMetadataChanges: true },
         (snapshot) => {
-          // An answer from Firestore's cache may have gaps, so it never moves the cursor.
-          const last = snapshot.metadata.fromCache ? undefined : snapshot.docs.at(-1);
-          const cursor = last && cursorAt(last);
-          const changed = snapshot.docChanges().map((change) => change.doc);
-          onChanges(new Map(changed.map((one) => [one.id, toEntry(shelf, one)])), cursor);
-          if (!cursor || snapshot.size < PAGE_SIZE) return;
+          const report = toReport(shelf, snapshot);
+          onReport(report);
+          if (!report.cursor || report.caughtUp) return;
           stop();
-          stop = listen(cursor);
+          stop = listen(report.cursor);
         },
         onError,
       );

@@ -27,6 +27,7 @@ interface Held {
 /** The accounts, with Firestore's optimistic transactions and listeners. */
 export class Cloud {
   suspended = false;
+  listenerLag = NETWORK_MS;
   reads = 0;
   writes = 0;
   refuses = (_entryId: string) => false;
@@ -69,7 +70,7 @@ export class Device {
   ) {}
 
   /** Starts the app. If it was running, it is killed wherever it had got to. */
-  async launch() {
+  async launch({ withSaved = true } = {}) {
     this.run.alive = false;
     const run = (this.run = { alive: true });
     const slowly =
@@ -96,7 +97,7 @@ export class Device {
     let ready = false;
     void Promise.all([
       this.library.open(this.kindsOf(this)),
-      this.library.savedStories.load(),
+      withSaved && this.library.savedStories.load(),
     ]).then(() => (ready = true));
     while (!ready) await pass(5 * DISK_MS);
     this.library.setSession(this.uid, this.online);
@@ -151,10 +152,11 @@ export class Device {
         });
         const writes = await decide(read);
         const commit = () => {
-          if ([...writes.keys()].some((id) => cloud.suspended || cloud.refuses(id))) {
-            throw failure('permission-denied');
-          }
           if (entryIds.some((id) => held.get(id) !== read.get(id))) throw failure('aborted');
+          for (const [id, { revision }] of writes) {
+            const stale = revision <= (held.get(id)?.entry.revision ?? 0);
+            if (stale || cloud.suspended || cloud.refuses(id)) throw failure('permission-denied');
+          }
           for (const [id, entry] of writes) {
             held.set(id, { entry, updatedAt: Date.now(), order: ++cloud.writes });
           }
@@ -163,17 +165,18 @@ export class Device {
         await request(commit, { writes: true });
       },
 
-      watch(shelf, cursor, onChanges) {
+      watch(shelf, cursor, onReport) {
         let seen = cursor?.seconds ?? 0;
         const report = () => {
           const fresh = [...heldIn(shelf)].filter(([, { order }]) => order > seen);
-          if (!run.alive || !cloud.watchers.has(notify) || fresh.length === 0) return;
+          if (!run.alive || !cloud.watchers.has(notify)) return;
           cloud.reads += fresh.length;
           seen = cloud.writes;
-          const entries = new Map(fresh.map(([id, { entry }]) => [id, entry]));
-          onChanges(entries, { seconds: seen, nanoseconds: 0, entryId: '' });
+          const changed = new Map(fresh.map(([id, { entry }]) => [id, entry]));
+          const last = { seconds: seen, nanoseconds: 0, entryId: '' };
+          onReport({ changed, cursor: changed.size > 0 ? last : undefined, caughtUp: true });
         };
-        const notify = () => void setTimeout(report, NETWORK_MS);
+        const notify = () => void setTimeout(report, cloud.listenerLag);
         cloud.watchers.add(notify);
         notify();
         return () => void cloud.watchers.delete(notify);

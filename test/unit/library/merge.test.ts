@@ -116,6 +116,28 @@ test('an entry that the rules refuse stays on the device and holds back no other
   expect(shownOn(phone)).toEqual(idsOf(upTo(60)));
 });
 
+test('a large merge reads little more than the listener’s echo of each story', async () => {
+  tablet.connect(false);
+  await save(phone, upTo(500));
+  await signIn();
+  expect(cloud.writes).toBe(500);
+  expect(cloud.reads).toBeLessThanOrEqual(550);
+});
+
+test('a merge does not overwrite removals that its listener has yet to hear of', async () => {
+  await save(phone, upTo(200));
+  phone.signIn();
+  await pass(1.25 * NETWORK_MS);
+  cloud.listenerLag = 60_000;
+  const removal = { entry: { value: null, revision: 1, changeIds: ['x'] }, updatedAt: Date.now() };
+  for (const id of idsOf(upTo(10))) {
+    cloud.shelf('fan', 'savedStories').set(id, { ...removal, order: ++cloud.writes });
+  }
+  await settle();
+  expect(inAccount()).toEqual(idsOf(upTo(200).slice(10)));
+  expect(shownOn(phone)).toEqual(inAccount());
+});
+
 test('however it is interrupted, a merge adds each story once and brings back no removal', async () => {
   const some = fc.uniqueArray(fc.nat(119), { maxLength: 4 });
   const interruption = fc.tuple(
@@ -172,4 +194,17 @@ test('however it is interrupted, a merge adds each story once and brings back no
     }),
     { seed: 43, numRuns: 40 },
   );
+});
+
+test('10,000 saved stories fit Android’s limits, and the app opens without reading one', async () => {
+  await save(phone, upTo(10_000));
+  const sizes = [...phone.disk.texts.values()].map((text) => Buffer.byteLength(text));
+  expect(Math.max(...sizes)).toBeLessThan(100_000);
+  expect(phone.disk.size).toBeLessThan(10_000_000);
+
+  const get = vi.spyOn(phone.disk, 'get');
+  await phone.launch({ withSaved: false });
+  expect(get.mock.calls.filter(([key]) => key.includes('savedStories'))).toEqual([]);
+  await phone.launch();
+  expect(phone.library.savedStories.entries.size).toBe(10_000);
 });
