@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import type { QueueEntry } from '@domain/community/moderation';
@@ -37,7 +38,9 @@ const toast = () => useToastStore.getState().toast?.message;
 const press = (role: 'button' | 'checkbox', name: string | RegExp) =>
   userEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
 
-beforeAll(() => Promise.all([outbox.load(OUTBOX_KINDS), startDrafts(), startTags()]));
+const start = () => Promise.all([outbox.load(OUTBOX_KINDS), startDrafts(), startTags()]);
+
+beforeAll(start);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -134,6 +137,34 @@ describe('the composer', () => {
     act(() => useSessionStore.setState({ status: 'signedOut', user: null }));
     expect(field()).toHaveDisplayValue('');
   });
+});
+
+// Never edit this sample: it is what the first release left on fans' devices.
+test('a draft, a tag and queued items stored in version 1 open whole', async () => {
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet([
+    ['hashmark/personal/commentDrafts/0', '{"id":"story","version":1,"value":"Half a thought"}'],
+    ['hashmark/personal/ownTags', '{"id":"ownTags","version":1,"value":[["story","biased"]]}'],
+    [
+      'hashmark/personal/outbox/12',
+      '{"id":"a","version":1,"value":{"id":"a","position":1,"kind":"comment","payload":{"id":"c","clusterId":"other","body":"Hello","createdAt":"2027-01-07T20:00:00.000Z"}}}',
+    ],
+    [
+      'hashmark/personal/outbox/5',
+      '{"id":"b","version":1,"value":{"id":"b","position":2,"kind":"tag","payload":{"clusterId":"other","type":"like","counts":{"like":1}}}}',
+    ],
+  ]);
+  await start();
+
+  render(
+    <>
+      <TagPills cluster={story({ biased: 1 })} />
+      <Composer clusterId="story" />
+    </>,
+  );
+  expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Biased 1/);
+  expect(unsentCount()).toBe(2);
 });
 
 test('a thread that failed to load offers Retry', async () => {

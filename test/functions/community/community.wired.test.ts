@@ -5,7 +5,6 @@ import {
   addReport,
   addStory,
   addUser,
-  aStory,
   dataAt,
   setTag,
 } from '../../support/community/documents';
@@ -44,7 +43,7 @@ test('only a moderator, by their user document, may call moderateComment', async
 });
 
 test('the triggers count what a fan writes, and take it back when the fan is forgotten', async () => {
-  await addStory(db, aStory({ id: 'other' }));
+  await addStory(db, 'other');
   await addComment(db, 'theirs', { clusterId: 'other' });
   await Promise.all([
     addComment(db, 'bobs', { clusterId: 'other', authorId: 'bob' }),

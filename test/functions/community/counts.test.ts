@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { TAG_TYPES } from '@domain/tags';
 import { settleComment, settleTag } from '../../../functions/src/community/counts';
@@ -90,7 +89,11 @@ describe('counts', () => {
       addComment(db, fan, { authorId: fan }).then(() => () => settleComment(db, fan, now)),
       setTag(db, fan, TAG_TYPES[index % 5]!).then(() => () => settleTag(db, `story_${fan}`)),
     ]);
-    await pMap(triggers, deliver, { concurrency: 16 });
+    const waiting = triggers.values();
+    const instance = async () => {
+      for (const trigger of waiting) await deliver(await trigger);
+    };
+    await Promise.all(Array.from({ length: 16 }, instance));
     expect(await countsOf(db)).toEqual({
       commentCount: 300,
       tagCounts: { like: 60, must_read: 60, rumor: 60, biased: 60, outdated: 60 },

@@ -3,40 +3,13 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { ReportReason } from '@domain/community/moderation';
 import type { Cluster } from '@domain/news/cluster';
 import type { TagType } from '@domain/tags';
+import { cluster } from '../feed/clusters';
 
 export const STORY_ID = 'story';
-export const HEADLINE = 'Admirals name Teo Marsh their starting quarterback';
 
-export function aStory(
-  fields: Partial<Cluster> = {},
-  url = 'https://ledger.example/marsh',
-): Cluster {
-  const now = new Date().toISOString();
-  return {
-    id: STORY_ID,
-    startedAt: now,
-    firstSeenAt: now,
-    breaking: false,
-    topicIds: [],
-    articles: [
-      {
-        id: 'article',
-        sourceId: 'ledger',
-        url,
-        title: HEADLINE,
-        summary: 'The rookie gets the job.',
-        imageUrl: null,
-        publishedAt: now,
-      },
-    ],
-    commentCount: 0,
-    tagCounts: {},
-    ...fields,
-  };
-}
-
-export async function addStory(db: Firestore, story: Cluster = aStory()): Promise<void> {
-  await db.doc(`clusters/${story.id}`).set(story);
+export async function addStory(db: Firestore, id = STORY_ID): Promise<void> {
+  const articles = [{ title: 'Admirals name Teo Marsh their starting quarterback' }];
+  await db.doc(`clusters/${id}`).set(cluster(id, { articles }));
 }
 
 export async function addUser(db: Firestore, id: string, fields: object = {}): Promise<void> {
@@ -80,15 +53,13 @@ export async function addReport(
   reporterId: string,
   reason: ReportReason = 'spam',
 ): Promise<void> {
-  await db
-    .doc(`reports/${commentId}_${reporterId}`)
-    .set({
-      commentId,
-      reporterId,
-      reason,
-      createdAt: FieldValue.serverTimestamp(),
-      status: 'open',
-    });
+  await db.doc(`reports/${commentId}_${reporterId}`).set({
+    commentId,
+    reporterId,
+    reason,
+    createdAt: FieldValue.serverTimestamp(),
+    status: 'open',
+  });
 }
 
 export async function dataAt(
