@@ -3,11 +3,16 @@ import { initializeApp, type App } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { ports } from './backend';
 
-/** An admin app in a project of its own, which starts empty and in which no trigger fires. */
-export function isolatedApp(): App {
+/** A project id that nothing else uses, so it starts empty and no trigger fires in it. */
+export function isolatedProjectId(): string {
   // Without the emulators, firebase-admin would turn to the real service.
   ports();
-  const projectId = `demo-${randomUUID().slice(0, 13)}`;
+  return `demo-${randomUUID().slice(0, 13)}`;
+}
+
+/** An admin app in a project of its own, for `getFirestore(app)` and `getAuth(app)`. */
+export function isolatedApp(): App {
+  const projectId = isolatedProjectId();
   return initializeApp({ projectId }, projectId);
 }
 

@@ -13,7 +13,7 @@ export type Cursor = v.InferOutput<typeof CursorSchema>;
 export type AccountEntries<T> = Map<string, AccountEntry<T>>;
 
 /** With when the server last wrote each, in milliseconds. */
-export type DatedEntries<T> = Map<string, { entry: AccountEntry<T>; updatedAt: number }>;
+type DatedEntries<T> = Map<string, { entry: AccountEntry<T>; updatedAt: number }>;
 
 export interface ShelfReport<T> {
   changed: AccountEntries<T>;
