@@ -3,6 +3,8 @@ import { REMOVE_ADS_PRODUCT } from '@domain/purchases/receipt';
 import { STORE_TIMEOUT_MS, StoreError, type ReceiptVerifier } from './verifier';
 
 const TRANSACTION_NOT_FOUND = 4040010;
+const INVALID_TRANSACTION_ID = 4000006;
+const HTTP_UNAUTHORIZED = 401;
 
 interface AppStoreSettings {
   /** Asked in order until one knows the transaction. */
@@ -14,7 +16,9 @@ interface AppStoreSettings {
 }
 
 const ReplySchema = v.object({ signedTransactionInfo: v.string() });
-const NotFoundSchema = v.object({ errorCode: v.literal(TRANSACTION_NOT_FOUND) });
+const NotFoundSchema = v.object({
+  errorCode: v.picklist([TRANSACTION_NOT_FOUND, INVALID_TRANSACTION_ID]),
+});
 const TransactionSchema = v.object({
   bundleId: v.string(),
   productId: v.string(),
@@ -36,21 +40,29 @@ async function findTransaction(
     .setExpirationTime('5m')
     .sign(await importPKCS8(privateKey, 'ES256'));
 
+  let authorizationError: StoreError | undefined;
   for (const origin of origins) {
     const response = await fetch(`${origin}/inApps/v1/transactions/${transactionId}`, {
       headers: { authorization: `Bearer ${bearer}` },
       signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
     });
     const reply: unknown = await response.json().catch(() => null);
-    // It came from Apple over TLS, so its signature would prove nothing more.
-    if (v.is(ReplySchema, reply))
+    // The response came from Apple over TLS, so the JWS signature needs no verification.
+    if (v.is(ReplySchema, reply)) {
       return v.parse(TransactionSchema, decodeJwt(reply.signedTransactionInfo));
-    if (!v.is(NotFoundSchema, reply)) throw new StoreError('The App Store', response.status);
+    }
+    if (v.is(NotFoundSchema, reply)) continue;
+
+    const error = new StoreError('The App Store', response.status);
+    if (response.status !== HTTP_UNAUTHORIZED) throw error;
+    // Production returns 401 until the app's first release, so the sandbox must still be queried.
+    authorizationError = error;
   }
+  if (authorizationError) throw authorizationError;
   return null;
 }
 
-export function appStoreVerifier(readSettings: () => AppStoreSettings): ReceiptVerifier {
+export function createAppStoreVerifier(readSettings: () => AppStoreSettings): ReceiptVerifier {
   return async (transactionId) => {
     const settings = readSettings();
     const transaction = /^\d{1,20}$/.test(transactionId)

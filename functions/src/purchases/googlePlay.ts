@@ -1,15 +1,17 @@
 import * as v from 'valibot';
 import { REMOVE_ADS_PRODUCT } from '@domain/purchases/receipt';
+import { parseGoogleErrorReason } from '../shared/googleApi';
+import { SettingError } from '../shared/settings';
 import { STORE_TIMEOUT_MS, StoreError, type ReceiptVerifier } from './verifier';
 
 const VERDICTS = { 0: 'owned', 1: 'refunded', 2: 'pending' } as const;
-/** How Google answers a token that is made up, or is for another product or app. */
+/** HTTP statuses for a token that is forged, or belongs to another product or app. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
 interface GooglePlaySettings {
   origin: string;
   packageName: string;
-  accessToken(): Promise<string>;
+  getAccessToken(): Promise<string>;
 }
 
 const PurchaseSchema = v.object({
@@ -18,26 +20,53 @@ const PurchaseSchema = v.object({
   productId: v.nullish(v.string(), REMOVE_ADS_PRODUCT),
 });
 
-export function googlePlayVerifier(readSettings: () => GooglePlaySettings): ReceiptVerifier {
-  return async (token) => {
-    const { origin, packageName, accessToken } = readSettings();
-    const url = `${origin}/androidpublisher/v3/applications/${packageName}/purchases/products/${REMOVE_ADS_PRODUCT}/tokens/${encodeURIComponent(token)}`;
-    const request = {
-      headers: { authorization: `Bearer ${await accessToken()}` },
-      signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
-    };
+/** Requests `path` under the app's `purchases` resource. Resolves to the JSON body, or null. */
+async function requestPurchasesApi(
+  { origin, packageName, getAccessToken }: GooglePlaySettings,
+  method: 'GET' | 'POST',
+  path: string,
+): Promise<unknown> {
+  const url = `${origin}/androidpublisher/v3/applications/${packageName}/purchases/${path}`;
+  const response = await fetch(url, {
+    method,
+    headers: { authorization: `Bearer ${await getAccessToken()}` },
+    signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
+  });
+  const body: unknown = await response.json().catch(() => null);
+  if (response.ok) return body;
 
-    const response = await fetch(url, request);
-    if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) return { verdict: 'invalid' };
-    if (!response.ok) throw new StoreError('Google Play', response.status);
-    const purchase = v.parse(PurchaseSchema, await response.json());
-    if (purchase.productId !== REMOVE_ADS_PRODUCT) return { verdict: 'invalid' };
+  const reason = parseGoogleErrorReason(body);
+  // An unknown package has status 404 like an unknown token, but says nothing about the receipt.
+  if (reason === 'applicationNotFound') {
+    throw new SettingError('The setting GOOGLE_PLAY_PACKAGE matches no app on Google Play.');
+  }
+  throw new StoreError('Google Play', response.status, reason);
+}
+
+/** Resolves to null if Google Play does not recognise the token in `path`. */
+async function findPurchase(
+  settings: GooglePlaySettings,
+  path: string,
+): Promise<v.InferOutput<typeof PurchaseSchema> | null> {
+  try {
+    return v.parse(PurchaseSchema, await requestPurchasesApi(settings, 'GET', path));
+  } catch (error) {
+    if (error instanceof StoreError && UNKNOWN_TOKEN_STATUSES.includes(error.status)) return null;
+    throw error;
+  }
+}
+
+export function createGooglePlayVerifier(readSettings: () => GooglePlaySettings): ReceiptVerifier {
+  return async (token) => {
+    const settings = readSettings();
+    const path = `products/${REMOVE_ADS_PRODUCT}/tokens/${encodeURIComponent(token)}`;
+    const purchase = await findPurchase(settings, path);
+    if (purchase?.productId !== REMOVE_ADS_PRODUCT) return { verdict: 'invalid' };
 
     const verdict = VERDICTS[purchase.purchaseState];
     // Google refunds a purchase that is not acknowledged within three days.
     if (verdict === 'owned' && purchase.acknowledgementState === 0) {
-      const { ok, status } = await fetch(`${url}:acknowledge`, { ...request, method: 'POST' });
-      if (!ok) throw new StoreError('Google Play', status);
+      await requestPurchasesApi(settings, 'POST', `${path}:acknowledge`);
     }
     return verdict === 'pending' ? { verdict } : { verdict, key: token };
   };

@@ -2,11 +2,11 @@ import { defineSecret } from 'firebase-functions/params';
 import * as v from 'valibot';
 import type { PurchasesServices } from '.';
 import { readSetting } from '../shared/settings';
-import { appStoreVerifier } from './appStore';
-import { googlePlayVerifier } from './googlePlay';
+import { createAppStoreVerifier } from './appStore';
+import { createGooglePlayVerifier } from './googlePlay';
 
 /** The functions' own service account, which the Play Console must have invited. */
-async function playAccessToken(): Promise<string> {
+async function getPlayAccessToken(): Promise<string> {
   const { GoogleAuth } = await import('google-auth-library');
   const auth = new GoogleAuth({ scopes: 'https://www.googleapis.com/auth/androidpublisher' });
   return (await auth.getAccessToken()) ?? '';
@@ -17,7 +17,7 @@ export const productionPurchases: PurchasesServices = {
   verifiers: new Map([
     [
       'app_store',
-      appStoreVerifier(() => ({
+      createAppStoreVerifier(() => ({
         // App Review buys in the sandbox, with the build that is then released.
         origins: ['https://api.storekit.apple.com', 'https://api.storekit-sandbox.apple.com'],
         bundleId: readSetting('APP_STORE_BUNDLE_ID', v.string()),
@@ -31,10 +31,10 @@ export const productionPurchases: PurchasesServices = {
     ],
     [
       'google_play',
-      googlePlayVerifier(() => ({
+      createGooglePlayVerifier(() => ({
         origin: 'https://androidpublisher.googleapis.com',
         packageName: readSetting('GOOGLE_PLAY_PACKAGE', v.string()),
-        accessToken: playAccessToken,
+        getAccessToken: getPlayAccessToken,
       })),
     ],
   ]),

@@ -13,7 +13,10 @@ export type ReceiptVerifier = (token: string) => Promise<StoreAnswer>;
 
 /** Safe to log, unlike an HTTP client's errors, which quote the receipt. */
 export class StoreError extends Error {
-  constructor(store: string, status: number) {
-    super(`${store} answered ${status}.`);
+  readonly status: number;
+
+  constructor(store: string, status: number, reason?: string) {
+    super(`${store} returned HTTP ${status}${reason ? ` (${reason})` : ''}.`);
+    this.status = status;
   }
 }

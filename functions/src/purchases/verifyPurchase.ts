@@ -67,18 +67,21 @@ async function checkReceipt(
   return buyer.uid === null || holder === buyer.uid ? 'owned' : 'otherAccount';
 }
 
-/** Asks the stores again about each purchase that an account holds. */
+/**
+ * Verifies each stored purchase of `uid` again and deletes the refunded ones. An `invalid` verdict
+ * deletes nothing: for a receipt that was verified before, it indicates a changed setting.
+ */
 async function recheckAccount(deps: PurchaseDeps, uid: string): Promise<PurchaseOutcome> {
   const { docs } = await purchasesOf(deps.db, uid).get();
-  const standing = await Promise.all(
+  if (docs.length === 0) return 'none';
+  const verdicts = await Promise.all(
     docs.map(async (purchase) => {
       const { verdict } = await askStore(deps, receiptOf(purchase.data() as Purchase));
-      if (verdict !== 'owned') await changePurchase(deps.db, purchase.id, () => null);
-      return verdict === 'owned';
+      if (verdict === 'refunded') await changePurchase(deps.db, purchase.id, () => null);
+      return verdict;
     }),
   );
-  if (docs.length === 0) return 'none';
-  return standing.includes(true) ? 'owned' : 'refunded';
+  return verdicts.every((verdict) => verdict === 'refunded') ? 'refunded' : 'owned';
 }
 
 export async function verifyPurchase(

@@ -1,13 +1,8 @@
 import * as v from 'valibot';
 import { fetchJson } from '../shared/fetchJson';
+import { parseGoogleErrorReason } from '../shared/googleApi';
 import { readSetting } from '../shared/settings';
-import {
-  parseChannels,
-  parsePlaylistPage,
-  parseVideos,
-  refusalReason,
-  type VideoDetails,
-} from './youTubeReplies';
+import { parseChannels, parsePlaylistPage, parseVideos, type VideoDetails } from './youTubeReplies';
 
 export const MAX_IDS_PER_CALL = 50;
 const MAX_PLAYLIST_PAGES = 3;
@@ -45,7 +40,7 @@ export function youTubeClient(access: () => YouTubeAccess | Promise<YouTubeAcces
       headers: { 'X-Goog-Api-Key': key },
       redirect: 'error',
       timeoutMs,
-      reasonOf: refusalReason,
+      reasonOf: parseGoogleErrorReason,
     });
   }
 

@@ -40,12 +40,6 @@ const VideoItemSchema = v.object({
   status: v.object({ privacyStatus: v.string(), embeddable: v.optional(v.boolean(), false) }),
 });
 
-const RefusalSchema = v.object({
-  error: v.object({
-    errors: v.array(v.object({ reason: v.pipe(v.string(), v.regex(/^[a-z]{1,32}$/i)) })),
-  }),
-});
-
 const ListSchema = v.object({
   kind: v.string(),
   // YouTube leaves `items` out when nothing matches.
@@ -111,9 +105,4 @@ export function parseVideos(body: unknown): VideoDetails[] {
       broadcast: snippet.liveBroadcastContent,
       embeddable: status.embeddable,
     }));
-}
-
-/** One word, such as `quotaExceeded`. The message beside it is left out, as it can quote the key. */
-export function refusalReason(body: unknown): string | undefined {
-  return v.is(RefusalSchema, body) ? body.error.errors[0]?.reason : undefined;
 }

@@ -76,6 +76,14 @@ test('a refund brings ads back, even with no receipt to show, once no purchase i
   expect([await verify('ann', null), await adFree()]).toEqual(['refunded', []]);
 });
 
+test('Restore keeps a stored purchase that the store now reports as invalid', async () => {
+  const { verify, adFree, verdicts } = await shop();
+  await verify('ann', 'one');
+  delete verdicts.one;
+  expect(await verify('ann', null)).toBe('owned');
+  expect(await adFree()).toEqual(['ann']);
+});
+
 test('a deleted account is forgotten, and its old token does not bring it back', async () => {
   const { db, verify } = await shop();
   await verify('ann', 'one');

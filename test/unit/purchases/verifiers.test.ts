@@ -2,8 +2,8 @@ import express from 'express';
 import { exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { listen } from '../../../dev/web/listen';
-import { appStoreVerifier } from '../../../functions/src/purchases/appStore';
-import { googlePlayVerifier } from '../../../functions/src/purchases/googlePlay';
+import { createAppStoreVerifier } from '../../../functions/src/purchases/appStore';
+import { createGooglePlayVerifier } from '../../../functions/src/purchases/googlePlay';
 
 const keys = await generateKeyPair('ES256', { extractable: true });
 const bought = { bundleId: 'app.hashmark', productId: 'remove_ads', originalTransactionId: '100' };
@@ -33,6 +33,8 @@ const stores = await listen(
       );
       if (bearer?.payload.bid !== 'app.hashmark' || bearer.protectedHeader.kid !== 'KEY')
         return reply.sendStatus(401);
+      if (params.host === 'unreleased') return reply.sendStatus(401);
+      if (params.id === '0') return reply.status(400).json({ errorCode: 4000006 });
       const transaction = transactions[`${params.host}/${params.id}`];
       if (!transaction) return reply.status(404).json({ errorCode: 4040010 });
       const signed = await new SignJWT(transaction)
@@ -42,6 +44,9 @@ const stores = await listen(
     })
     .use(({ headers }, reply, next) =>
       headers.authorization === 'Bearer granted' ? next() : reply.sendStatus(401),
+    )
+    .use('/androidpublisher/v3/applications/app.misspelled', (_request, reply) =>
+      reply.status(404).json({ error: { errors: [{ reason: 'applicationNotFound' }] } }),
     )
     .get(PLAY, ({ params }, reply) =>
       reply.status(playPurchases[params.token] ? 200 : 400).json(playPurchases[params.token]),
@@ -69,16 +74,30 @@ describe('the App Store', async () => {
     ['another product', '3', { verdict: 'invalid' }],
     ['another app', '4', { verdict: 'invalid' }],
     ['a sandbox purchase', '5', { verdict: 'owned', key: '100' }],
+    ['a malformed id', '0', { verdict: 'invalid' }],
     ['a made-up id', '999', { verdict: 'invalid' }],
     ['a signed transaction from the app', 'eyJh.eyJi.c2ln', { verdict: 'invalid' }],
   ])('%s', async (_, token, answer) => {
-    expect(await appStoreVerifier(() => settings)(token)).toEqual(answer);
+    expect(await createAppStoreVerifier(() => settings)(token)).toEqual(answer);
+  });
+
+  describe('before the first release, when production returns 401', () => {
+    const origins = [`${stores.origin}/unreleased`, `${stores.origin}/sandbox`];
+    const verifyReceipt = createAppStoreVerifier(() => ({ ...settings, origins }));
+
+    test('verifies a sandbox purchase', async () => {
+      expect(await verifyReceipt('5')).toEqual({ verdict: 'owned', key: '100' });
+    });
+
+    test('rejects instead of returning "invalid" for an id that the sandbox lacks', async () => {
+      await expect(verifyReceipt('1')).rejects.toThrow('401');
+    });
   });
 
   test('our own bad credentials are an error, never a verdict on the fan', async () => {
-    await expect(appStoreVerifier(() => ({ ...settings, issuerId: 'wrong' }))('1')).rejects.toThrow(
-      '401',
-    );
+    await expect(
+      createAppStoreVerifier(() => ({ ...settings, issuerId: 'wrong' }))('1'),
+    ).rejects.toThrow('401');
   });
 });
 
@@ -86,9 +105,9 @@ describe('Google Play', () => {
   const settings = {
     origin: stores.origin,
     packageName: 'app.hashmark',
-    accessToken: async () => 'granted',
+    getAccessToken: async () => 'granted',
   };
-  const verify = googlePlayVerifier(() => settings);
+  const verify = createGooglePlayVerifier(() => settings);
 
   test('a purchase is acknowledged once, and nothing else is', async () => {
     expect(await verify('fresh')).toEqual({ verdict: 'owned', key: 'fresh' });
@@ -105,12 +124,20 @@ describe('Google Play', () => {
     expect(await verify(token)).toMatchObject({ verdict });
   });
 
+  test('an unknown package name rejects with the name of the setting', async () => {
+    const verifyReceipt = createGooglePlayVerifier(() => ({
+      ...settings,
+      packageName: 'app.misspelled',
+    }));
+    await expect(verifyReceipt('fresh')).rejects.toThrow('GOOGLE_PLAY_PACKAGE');
+  });
+
   test('a token from another app is invalid, and our own bad credentials are an error', async () => {
     expect(
-      await googlePlayVerifier(() => ({ ...settings, packageName: 'app.other' }))('fresh'),
+      await createGooglePlayVerifier(() => ({ ...settings, packageName: 'app.other' }))('fresh'),
     ).toEqual({ verdict: 'invalid' });
     await expect(
-      googlePlayVerifier(() => ({ ...settings, accessToken: async () => '' }))('fresh'),
+      createGooglePlayVerifier(() => ({ ...settings, getAccessToken: async () => '' }))('fresh'),
     ).rejects.toThrow('401');
   });
 });

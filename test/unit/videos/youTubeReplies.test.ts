@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
+import { parseGoogleErrorReason } from '../../../functions/src/shared/googleApi';
 import {
   parseChannels,
   parsePlaylistPage,
   parseVideos,
-  refusalReason,
 } from '../../../functions/src/videos/youTubeReplies';
 
 const item = {
@@ -80,5 +80,5 @@ test('a playlist gives ids from either part, and no match gives no channels', ()
 
 test('a refusal gives its reason and never its message', () => {
   const error = { message: 'Key AIza-secret is suspended', errors: [{ reason: 'forbidden' }] };
-  expect(refusalReason({ error })).toBe('forbidden');
+  expect(parseGoogleErrorReason({ error })).toBe('forbidden');
 });
