@@ -53,8 +53,9 @@ service cloud.firestore {
       return value is string && value.size() >= min && value.size() <= max;
     }
 
+    // Firestore reserves ids of the form __x__. A trigger that wrote to one would fail at every retry.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*__');
     }
 
     function isLabel(value) {
@@ -94,6 +95,8 @@ service cloud.firestore {
       allow get: if isCaller(uid);
       allow update: if mayWriteAs(uid)
         && changesOnly(['displayName'])
+        // Only completeProfile sets the first name, because it also records acceptance of the terms.
+        && resource.data.displayName is string
         && isText(incoming().displayName, 3, 20)
         && incoming().displayName.matches('[^\\pC\\pZ]+( [^\\pC\\pZ]+)*');
 

@@ -23,7 +23,8 @@ export interface PushSender {
   /**
    * Resolves to one outcome for each delivery, in order. If it rejects, or the function dies before
    * it has stored the outcomes, the same deliveries come again: give the vendor `message.id` as its
-   * idempotency or collapse key, so that a device shows each once.
+   * idempotency or collapse key, so that a device shows each once. A rejection is logged, so its
+   * message must not contain a key or a device token.
    */
   send(deliveries: Delivery[]): Promise<DeliveryOutcome[]>;
 }

@@ -94,6 +94,7 @@ describe('posting', () => {
       { body: ['text'] },
       { clusterId: '' },
       { clusterId: 'story/inner/path' },
+      { clusterId: '__reserved__' },
       { createdAt: new Date(0) },
       { status: 'hidden' },
       { reportCount: -3 },

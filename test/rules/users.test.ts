@@ -31,6 +31,10 @@ test('only its owner changes a name, and not while suspended', async () => {
   expect(await whoMay(rename, ['suspended', 'released'])).toEqual(['released']);
 });
 
+test('a newcomer cannot set a name directly, which would bypass the terms', async () => {
+  expect(await isAllowed(rename(as('newcomer'), 'newcomer'))).toBe(false);
+});
+
 test.each([
   ['x'.repeat(MIN_NAME_LENGTH), true],
   ['x'.repeat(MAX_NAME_LENGTH), true],

@@ -1,12 +1,12 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { nameFault, tidyName } from '@domain/accounts/displayName';
-import { looksLikeSlur } from '../community/screening';
+import { isProhibitedName } from '../community/screening';
 import { refusalError } from './refusals';
 
 /**
- * Stores a newcomer's name and when they accepted the terms. It is a function and not a write of
- * their own because a fan who comes back while suspended may write nothing, yet needs a name.
+ * Stores the first `displayName` and `termsAcceptedAt` of `uid`. The server writes them because a
+ * recreated account can be suspended, and the rules reject every write from a suspended account.
  */
 export async function completeProfile(
   db: Firestore,
@@ -15,7 +15,7 @@ export async function completeProfile(
   now: Date,
 ): Promise<void> {
   const displayName = tidyName(typedName);
-  if (nameFault(displayName) || looksLikeSlur(displayName)) {
+  if (nameFault(displayName) || isProhibitedName(displayName)) {
     throw refusalError({ reason: 'badName' });
   }
 

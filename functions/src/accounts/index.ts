@@ -3,7 +3,7 @@ import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import * as v from 'valibot';
 import { CodeSchema, EmailSchema } from '@domain/accounts/signIn';
-import { callerAddress, parseRequest, requireUid } from '../shared/callers';
+import { getCallerAddress, parseRequest, requireUid } from '../shared/callers';
 import { adminApp, database } from '../shared/db';
 import type { Mailer } from '../shared/mailer';
 import type { UsesSecrets } from '../shared/settings';
@@ -38,7 +38,7 @@ export function accountsFunctions({ secrets = [], mailer, hashKey }: AccountsSer
   return {
     requestCode: onCall({ secrets }, (request) => {
       const { email } = parseRequest(RequestCodeSchema, request);
-      return requestCode(deps(), { email, caller: callerAddress(request) }, new Date());
+      return requestCode(deps(), { email, caller: getCallerAddress(request) }, new Date());
     }),
     verifyCode: onCall({ secrets }, (request) =>
       verifyCode(deps(), parseRequest(VerifyCodeSchema, request), new Date()),

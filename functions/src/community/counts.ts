@@ -1,14 +1,20 @@
-import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentReference,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { TagType } from '@domain/tags';
 import { newQueueEntry, queueEntryRef, type StoredComment } from './queue';
-import { reasonToHold } from './screening';
+import { findHoldReason } from './screening';
 
-// Each comment and tag has a receipt that says how it was last counted. Settling compares the two
-// as they are now, and moves the cluster's count by the difference. So triggers may repeat or
+// Each comment and tag has a receipt that says how it was last counted. Reconciling compares the
+// two as they are now, and moves the cluster's count by the difference. So triggers may repeat or
 // arrive in any order, and the cost is the same on any thread. The cluster is never read, which
-// keeps a crowd on one story from locking each other out.
+// avoids lock contention between the triggers of one story.
 
-interface CommentReceipt {
+export interface CommentReceipt {
   clusterId: string;
   visible: boolean;
 }
@@ -18,25 +24,38 @@ interface TagReceipt {
   type: TagType;
 }
 
-/** Whatever names a cluster that doesn't exist has no count to join, however often it is retried. */
-async function countOnCluster(
+export function getCommentReceiptRef(db: Firestore, commentId: string): DocumentReference {
+  return db.doc(`countedComments/${commentId}`);
+}
+
+/** Resolves to false, with nothing written, if the cluster that `updateCounts` updates is missing. */
+async function runCountTransaction(
   db: Firestore,
-  count: (transaction: Transaction) => Promise<void>,
-): Promise<void> {
+  updateCounts: (transaction: Transaction) => Promise<void>,
+): Promise<boolean> {
   try {
-    await db.runTransaction(count);
+    await db.runTransaction(updateCounts);
+    return true;
   } catch (error) {
-    if ((error as { code?: unknown }).code !== GrpcStatus.NOT_FOUND) throw error;
+    if ((error as { code?: unknown }).code === GrpcStatus.NOT_FOUND) return false;
+    throw error;
   }
 }
 
-/** Screens a new comment, and keeps `commentCount` and the queue in step with its status. */
-export function settleComment(db: Firestore, commentId: string, now: Date): Promise<void> {
+function hideCommentIfVisible(db: Firestore, commentRef: DocumentReference): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const comment = await transaction.get(commentRef);
+    if (comment.get('status') === 'visible') transaction.update(commentRef, { status: 'hidden' });
+  });
+}
+
+/** Screens a new comment, and updates `commentCount` and the queue to match its status. */
+export async function reconcileComment(db: Firestore, commentId: string, now: Date): Promise<void> {
   const commentRef = db.doc(`comments/${commentId}`);
-  const receiptRef = db.doc(`countedComments/${commentId}`);
+  const receiptRef = getCommentReceiptRef(db, commentId);
   const entryRef = queueEntryRef(db, commentId);
 
-  return countOnCluster(db, async (transaction) => {
+  const isCommitted = await runCountTransaction(db, async (transaction) => {
     const [stored, counted] = await transaction.getAll(commentRef, receiptRef);
     const comment = stored?.data() as StoredComment | undefined;
     const receipt = counted?.data() as CommentReceipt | undefined;
@@ -47,11 +66,11 @@ export function settleComment(db: Firestore, commentId: string, now: Date): Prom
       transaction.update(entryRef, { status: comment.status });
     }
 
-    // Only a comment without a receipt is screened, so one that a moderator restores stays up.
+    // Only a comment without a receipt is screened, so one that a moderator restores stays visible.
     const isNew = comment?.status === 'visible' && !receipt;
-    const heldFor = isNew ? await reasonToHold(db, comment) : null;
+    const heldFor = isNew ? await findHoldReason(db, comment) : null;
     if (isNew && heldFor) {
-      // A quick report may have queued it already.
+      // The trigger of an early report may have created the entry already.
       const entry =
         (await transaction.get(entryRef)).data() ?? newQueueEntry(commentId, comment, now);
       transaction.set(entryRef, { ...entry, status: 'hidden', heldFor });
@@ -66,13 +85,15 @@ export function settleComment(db: Firestore, commentId: string, now: Date): Prom
       transaction.update(db.doc(`clusters/${clusterId}`), { commentCount });
     }
   });
+  // Otherwise the comment would be visible and uncounted if its cluster were created later.
+  if (!isCommitted) await hideCommentIfVisible(db, commentRef);
 }
 
-/** Keeps `tagCounts` in step with one fan's tag. */
-export function settleTag(db: Firestore, tagId: string): Promise<void> {
+/** Updates `tagCounts` to match the current state of `tags/{tagId}`. */
+export async function reconcileTag(db: Firestore, tagId: string): Promise<void> {
   const receiptRef = db.doc(`countedTags/${tagId}`);
 
-  return countOnCluster(db, async (transaction) => {
+  await runCountTransaction(db, async (transaction) => {
     const [stored, counted] = await transaction.getAll(db.doc(`tags/${tagId}`), receiptRef);
     const tag = stored?.data() as TagReceipt | undefined;
     const receipt = counted?.data() as TagReceipt | undefined;

@@ -28,7 +28,7 @@ async function closeCasesAgainst(db: Firestore, uid: string): Promise<void> {
 }
 
 /**
- * Blanks a departing fan's comments and removes their tags and reports. The triggers then settle
+ * Blanks a departing fan's comments and removes their tags and reports. The triggers then update
  * the counts. Safe to repeat.
  */
 export async function forgetUser(db: Firestore, uid: string): Promise<void> {

@@ -9,7 +9,7 @@ import {
 import { closeCase, newQueueEntry, readCase } from './queue';
 
 /** Recounts a comment's open reports, queues it, and hides it once there are enough. */
-export function settleReports(db: Firestore, commentId: string, now: Date): Promise<void> {
+export function reconcileReports(db: Firestore, commentId: string, now: Date): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const found = await readCase(db, transaction, commentId);
     const { comment, entry, openReports } = found;

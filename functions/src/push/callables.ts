@@ -6,7 +6,7 @@ import type { FlagOutcome, PushSender } from '@domain/push/message';
 import { RegistrationSchema } from '@domain/push/registration';
 import { HOUR } from '@domain/time';
 import {
-  callerAddress,
+  getCallerAddress,
   digestId,
   InstallSecretSchema,
   parseRequest,
@@ -38,7 +38,7 @@ export async function handleUpdateDevice(
   if (registration && 'uid' in registration.owner) {
     await requireAccount(db, request, registration.owner.uid);
   }
-  await spendAllowance(db, PER_ADDRESS, callerAddress(request), now);
+  await spendAllowance(db, PER_ADDRESS, getCallerAddress(request), now);
   await spendAllowance(db, PER_INSTALL, installSecret, now);
 
   const installId = digestId(installSecret);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 
 export function parseRequest<T>(schema: v.GenericSchema<unknown, T>, request: CallableRequest): T {
@@ -25,10 +26,17 @@ export async function requireModerator(db: Firestore, request: CallableRequest):
   return uid;
 }
 
-/** Callers can forge every forwarded address but the last, which Google appends. */
-export function callerAddress({ rawRequest }: CallableRequest): string {
+/** Returns the caller's IPv4 address or IPv6 /64 prefix, as the subject of a rate limit. */
+export function getCallerAddress({ rawRequest }: CallableRequest): string {
+  // A caller can forge every entry except the last, which Google appends.
   const forwarded = String(rawRequest.headers['x-forwarded-for'] ?? '');
-  return forwarded.split(',').at(-1)?.trim() || 'direct';
+  const lastEntry = forwarded.split(',').at(-1)?.trim() || 'direct';
+  if (!ipaddr.isValid(lastEntry)) return lastEntry;
+
+  const address = ipaddr.process(lastEntry);
+  if (address.kind() === 'ipv4') return address.toString();
+  // One IPv6 subscriber can use any address in its /64.
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString();
 }
 
 /** The random secret that the app makes on install, by which a signed-out fan is known. */
@@ -50,6 +58,6 @@ export function deviceCaller(request: CallableRequest, installSecret: string): D
   return {
     uid: request.auth?.uid ?? null,
     deviceId: digestId(installSecret),
-    address: callerAddress(request),
+    address: getCallerAddress(request),
   };
 }

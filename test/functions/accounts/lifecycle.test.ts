@@ -15,7 +15,7 @@ describe.concurrent('signing in', () => {
     const fan = { id: uid, role: 'fan', suspendedUntil: null, adsRemoved: false, createdAt };
     expect(await user(uid)).toEqual({ ...fan, displayName: null });
 
-    for (const name of ['Al', 'x'.repeat(21), 'w3tb4ck']) {
+    for (const name of ['Al', 'x'.repeat(21), 'w3tb4ck', 'H4shmark St4ff']) {
       await expect(completeProfile(db, uid, name, now())).rejects.toThrow('not allowed');
     }
     await completeProfile(db, uid, ' Section  114 ', now());
@@ -62,6 +62,16 @@ describe.concurrent('deleting an account', () => {
       expect(uid).not.toBe(deleted);
       expect(await user(uid)).toMatchObject({ displayName: name, role: 'fan', suspendedUntil });
     }
+  });
+
+  test('does not restore a suspension that was lifted after an earlier deletion', async () => {
+    const { db, deps, signIn, user, now } = accountsServer();
+    for (const suspendedUntil of [Timestamp.fromMillis(now().getTime() + 7 * DAY), null]) {
+      const uid = await signIn();
+      await db.doc(`users/${uid}`).update({ suspendedUntil });
+      await deleteAccount(deps, uid, now());
+    }
+    expect(await user(await signIn())).toMatchObject({ suspendedUntil: null });
   });
 
   test('keeps no trace of a suspension that is over', async () => {

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { TAG_TYPES } from '@domain/tags';
-import { settleComment, settleTag } from '../../../functions/src/community/counts';
-import { settleReports } from '../../../functions/src/community/reports';
+import { reconcileComment, reconcileTag } from '../../../functions/src/community/counts';
+import { reconcileReports } from '../../../functions/src/community/reports';
 import {
   addComment,
   addReport,
@@ -39,7 +39,7 @@ describe('counts', () => {
       [null, {}],
     ] as const) {
       await setTag(db, 'ann', type);
-      await settleTag(db, 'story_ann');
+      await reconcileTag(db, 'story_ann');
       expect((await countsOf(db)).tagCounts).toEqual(tagCounts);
     }
   });
@@ -47,7 +47,7 @@ describe('counts', () => {
   test('the same trigger running twice at once counts once', async () => {
     await Promise.all([addComment(db, 'c'), setTag(db, 'ann', 'like')]);
     await Promise.all(
-      [1, 2].flatMap(() => [settleComment(db, 'c', now), settleTag(db, 'story_ann')]),
+      [1, 2].flatMap(() => [reconcileComment(db, 'c', now), reconcileTag(db, 'story_ann')]),
     );
     expect(await countsOf(db)).toEqual({ commentCount: 1, tagCounts: { like: 1 } });
   });
@@ -61,7 +61,7 @@ describe('counts', () => {
       triggersFor: fc.array(fc.constantFrom(...fans), { maxLength: 2 }),
     });
     const settle = (fan: string) =>
-      Promise.all([settleComment(db, fan, now), settleTag(db, `story_${fan}`)]);
+      Promise.all([reconcileComment(db, fan, now), reconcileTag(db, `story_${fan}`)]);
 
     await fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 7 }), async (steps) => {
@@ -86,8 +86,8 @@ describe('counts', () => {
   test('300 fans tagging and commenting on one story at once leave exact counts', async () => {
     const fans = Array.from({ length: 300 }, (_, index) => `fan${index}`);
     const triggers = fans.flatMap((fan, index) => [
-      addComment(db, fan, { authorId: fan }).then(() => () => settleComment(db, fan, now)),
-      setTag(db, fan, TAG_TYPES[index % 5]!).then(() => () => settleTag(db, `story_${fan}`)),
+      addComment(db, fan, { authorId: fan }).then(() => () => reconcileComment(db, fan, now)),
+      setTag(db, fan, TAG_TYPES[index % 5]!).then(() => () => reconcileTag(db, `story_${fan}`)),
     ]);
     const waiting = triggers.values();
     const instance = async () => {
@@ -103,19 +103,25 @@ describe('counts', () => {
   test('a comment or tag on no story makes no story, and does not fail its trigger', async () => {
     await addComment(db, 'c', { clusterId: 'nothing' });
     await setTag(db, 'ann', 'like', 'nothing');
-    await settleComment(db, 'c', now);
-    await settleTag(db, 'nothing_ann');
+    await reconcileComment(db, 'c', now);
+    await reconcileTag(db, 'nothing_ann');
     expect(await dataAt(db, 'clusters/nothing')).toBeUndefined();
+  });
+
+  test('a comment on a missing cluster is hidden', async () => {
+    await addComment(db, 'c', { clusterId: 'nothing' });
+    await reconcileComment(db, 'c', now);
+    expect(await dataAt(db, 'comments/c')).toMatchObject({ status: 'hidden' });
   });
 });
 
 describe('holding for review', () => {
-  test.each([{ body: 'what a r3tard' }, { authorName: 'f4gg0t 12' }])(
-    'a disguised slur is hidden, queued and not counted (%#)',
+  test.each([{ body: 'what a r3tard' }, { authorName: 'f4gg0t 12' }, { authorName: 'M0derator' }])(
+    'a disguised slur or staff name is hidden, queued and not counted (%#)',
     async (fields) => {
       await addComment(db, 'c', fields);
-      await settleComment(db, 'c', now);
-      await settleComment(db, 'c', now);
+      await reconcileComment(db, 'c', now);
+      await reconcileComment(db, 'c', now);
       expect(await dataAt(db, 'comments/c')).toMatchObject({ status: 'hidden' });
       expect(await dataAt(db, 'moderationQueue/c')).toMatchObject({
         ...fields,
@@ -129,8 +135,8 @@ describe('holding for review', () => {
   test('a report that outran the hold stays on record', async () => {
     await addComment(db, 'c', { body: 'what a r3tard' });
     await addReport(db, 'c', 'ann', 'abuse');
-    await settleReports(db, 'c', now);
-    await settleComment(db, 'c', now);
+    await reconcileReports(db, 'c', now);
+    await reconcileComment(db, 'c', now);
     expect(await dataAt(db, 'moderationQueue/c')).toMatchObject({
       heldFor: 'language',
       reportCount: 1,
@@ -147,7 +153,7 @@ describe('holding for review', () => {
     await addComment(db, 'other', { authorId: 'ann', createdAt: at(59) });
 
     for (const id of ['other', ...seconds.map((second) => `at${second}`).reverse()])
-      await settleComment(db, id, now);
+      await reconcileComment(db, id, now);
 
     const queue = await db.collection('moderationQueue').get();
     expect(queue.docs.map((entry) => [entry.id, entry.get('heldFor')])).toEqual([

@@ -2,10 +2,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DELETED_COMMENT } from '@domain/community/comments';
 import type { ModerationAction, ReportReason } from '@domain/community/moderation';
-import { settleComment, settleTag } from '../../../functions/src/community/counts';
+import { reconcileComment, reconcileTag } from '../../../functions/src/community/counts';
 import { forgetUser } from '../../../functions/src/community/forgetUser';
-import { moderate } from '../../../functions/src/community/moderate';
-import { settleReports } from '../../../functions/src/community/reports';
+import { applyDecision } from '../../../functions/src/community/moderate';
+import { reconcileReports } from '../../../functions/src/community/reports';
 import {
   aComment,
   addComment,
@@ -22,8 +22,8 @@ const now = new Date('2027-01-10T18:00:00Z');
 let db: Firestore;
 
 async function runTriggers(id = 'c') {
-  await settleReports(db, id, now);
-  await settleComment(db, id, now);
+  await reconcileReports(db, id, now);
+  await reconcileComment(db, id, now);
 }
 
 async function report(fans: string[], reason?: ReportReason) {
@@ -32,7 +32,7 @@ async function report(fans: string[], reason?: ReportReason) {
 }
 
 async function decide(action: ModerationAction, commentId = 'c') {
-  await moderate(db, 'mod', { commentId, action }, now);
+  await applyDecision(db, 'mod', { commentId, action }, now);
   await runTriggers(commentId);
 }
 
@@ -86,7 +86,7 @@ describe('reports', () => {
   test('triggers that run at once leave an exact count', async () => {
     await Promise.all(
       ['ann', 'bob', 'cy'].map((fan) =>
-        addReport(db, 'c', fan).then(() => settleReports(db, 'c', now)),
+        addReport(db, 'c', fan).then(() => reconcileReports(db, 'c', now)),
       ),
     );
     expect(await standing()).toMatchObject({ status: 'hidden', reportCount: 3 });
@@ -147,10 +147,27 @@ describe('decisions', () => {
     expect((await countsOf(db)).commentCount).toBe(2);
   });
 
+  test('a comment dismissed before its delayed trigger runs stays visible', async () => {
+    await addComment(db, 'delayed', { body: 'what a r3tard' });
+    await addReport(db, 'delayed', 'ann');
+    await reconcileReports(db, 'delayed', now);
+    await decide('dismiss', 'delayed');
+    expect(await dataAt(db, 'comments/delayed')).toMatchObject({ status: 'visible' });
+    expect((await countsOf(db)).commentCount).toBe(2);
+  });
+
+  test('repeated report triggers do not hide a dismissed comment again', async () => {
+    await report(['ann', 'bob', 'cy']);
+    await decide('dismiss');
+    await runTriggers();
+    await runTriggers();
+    expect(await standing()).toMatchObject({ status: 'visible', queued: false, commentCount: 1 });
+  });
+
   test('a comment that its author deleted can still be reviewed, but never restored', async () => {
     await report(['ann']);
     await db.doc('comments/c').update(DELETED_COMMENT);
-    await settleComment(db, 'c', now);
+    await reconcileComment(db, 'c', now);
     expect(await dataAt(db, 'moderationQueue/c')).toMatchObject({
       status: 'deleted',
       body: 'About time.',
@@ -195,7 +212,7 @@ describe('a deleted account', () => {
     await Promise.all([setTag(db, 'author', 'like'), setTag(db, 'ann', 'like')]);
     const runAllTriggers = async () => {
       for (const id of ['c', 'theirs']) await runTriggers(id);
-      for (const id of ['story_author', 'story_ann']) await settleTag(db, id);
+      for (const id of ['story_author', 'story_ann']) await reconcileTag(db, id);
     };
     await runAllTriggers();
 

@@ -83,6 +83,18 @@ describe('updateDevice', () => {
     expect(push.storiesSentTo('phone')).toEqual(['before']);
   });
 
+  test('a suspended fan can detach a device when signing out', async () => {
+    const push = pushServer();
+    await push.db.doc('users/ann').set({ suspendedUntil: after(HOUR) });
+    const updateDevice = (registration: object | null) =>
+      handleUpdateDevice(push.db, requestOf({ installSecret, registration }, 'ann'), NOW);
+    await updateDevice({ ...signedOut, owner: { uid: 'ann' } });
+    await push.fanOut('before');
+    await updateDevice(null);
+    await push.fanOut('after');
+    expect(push.storiesSentTo('phone')).toEqual(['before']);
+  });
+
   const oversized = { interests: interestsOf({ notifyTopicIds: Array(9000).fill('topic') }) };
   test.each([
     ['a short secret', { installSecret: 'short', registration: signedOut }],

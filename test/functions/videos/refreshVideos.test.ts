@@ -136,8 +136,8 @@ test('a video is refreshed or gone within 30 days, even if every fetch fails', a
   expect(await storedIds()).toEqual([]);
 });
 
-test('an unset key is named to staff', async () => {
-  vi.stubEnv('YOUTUBE_API_KEY', '');
+test('a blank secret is reported to staff as missing', async () => {
+  vi.stubEnv('YOUTUBE_API_KEY', '\n');
   await configure(channel('team', 1));
   await expect(refreshVideos(db, productionVideos.youTube, new Date(START))).rejects.toThrow();
 
