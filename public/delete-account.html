@@ -55,6 +55,7 @@
           <li>
             Moderators’ records of their decisions, and feedback that already reached us by e-mail.
           </li>
+          <li>Any screenshot that you attached to feedback, no longer linked to your account.</li>
           <li>Your display name in the private lists of fans who blocked you.</li>
           <li>
             A Remove ads purchase, which belongs to your store account. You can restore it at any
