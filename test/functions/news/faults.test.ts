@@ -139,6 +139,17 @@ test('a refusing source keeps its stories, shows its reason, waits as asked and 
   expect(await all('articles')).toHaveLength(2);
 });
 
+test.each([403, 404])(
+  'a source that answered %i is read again at the next poll',
+  async (status) => {
+    const { serve, poll } = await newsroom(['a']);
+    serve('a', (_request, response) => response.writeHead(status).end('<html>Sorry</html>'));
+    expect(await poll(0)).toMatchObject({ failed: 1 });
+    serve('a', [signing('a')]);
+    expect(await poll(10)).toMatchObject({ failed: 0, articles: 1 });
+  },
+);
+
 test('staff are shown a permanent move only if a feed is there', async () => {
   const { team, serve, poll, all } = await newsroom(['a', 'b']);
   serve('a', (_request, response) => response.writeHead(301, { location: '/feed' }).end());

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { loadTeam } from '../../../admin/team/loadTeam';
 import type { TestItem } from '../../support/news/feeds';
 import { at, newsroom } from '../../support/news/newsroom';
 
@@ -39,6 +40,18 @@ test('an item with no GUID is not new for gaining a tracking parameter', async (
   await poll(0);
   serve('a', [{ title, link: `${link}?ncid=rss`, summary: 'Now with a summary' }]);
   expect(await poll(10)).toMatchObject({ failed: 0, articles: 0 });
+});
+
+test("a GUID still identifies its article after the source's feedUrl changes", async () => {
+  const { db, team, serve, poll } = await newsroom(['a']);
+  serve('a', [original]);
+  await poll(10);
+  team.sources[0].feedUrl += '-moved';
+  await loadTeam(db, team);
+  serve('a-moved', [{ ...original, title, link }]);
+  await poll(20);
+  const { docs } = await db.collection('articles').get();
+  expect(docs.map((doc) => doc.get('url'))).toEqual([link]);
 });
 
 test('a GUID given to another story does not overwrite the first', async () => {

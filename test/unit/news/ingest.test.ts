@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { StoredCluster } from '@domain/news/cluster';
-import { outlineOf, type Archive } from '../../../functions/src/news/archive';
+import { EMPTY_ARCHIVE, outlineOf, type Archive } from '../../../functions/src/news/archive';
 import { parseFeed } from '../../../functions/src/news/feeds/parseFeed';
 import type { StoredArticle } from '../../../functions/src/news/identity';
 import { ingest } from '../../../functions/src/news/ingest';
-import { rss } from '../../support/news/feeds';
+import { rss, type TestItem } from '../../support/news/feeds';
 import { testTeam } from '../../support/news/team';
 
 const team = testTeam(['a', 'b', 'c', 'd', 'e', 'f']);
@@ -58,3 +58,21 @@ test('however polls repeat or die, each link is one article in one cluster, aler
   });
   await fc.assert(property, { seed: 5, numRuns: 25 });
 }, 30_000);
+
+async function ingestFeed(feedItems: TestItem[]) {
+  const [source] = team.sources;
+  const { items } = parseFeed({ bytes: Buffer.from(rss(feedItems)), url: source.feedUrl });
+  const delivery = { source, items, listed: items, lastReadAt: now.toISOString() };
+  const { changes } = await ingest([delivery], EMPTY_ARCHIVE, team, now);
+  return changes.map(({ cluster }) => cluster);
+}
+
+test('a story that one source republishes under five URLs is one cluster, not breaking', async () => {
+  const versions = [1, 2, 3, 4, 5].map((index) => ({ ...story(index), title: TITLES[0] }));
+  expect(await ingestFeed(versions)).toMatchObject([{ breaking: false }]);
+});
+
+test('a twice-escaped apostrophe is decoded before topics are matched', async () => {
+  const item = { ...story(1), title: 'De&#39;Vontre Haldersby returns' };
+  expect(await ingestFeed([item])).toMatchObject([{ topicIds: ['haldersby'] }]);
+});

@@ -43,19 +43,21 @@ const DAY_FORMS = [
 ];
 const CLOCK = /(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\b\.?)?(.*)/is;
 const OFFSET = /([+-])(\d\d?):?(\d\d)?(?!\d)/;
+/** The asctime format, which has the year last: "Tue Oct 13 09:00:00 EDT 2026". */
+const ASCTIME = /^\w{3} (\w{3} +\d\d?) (\d\d:.*) (\d{4})$/;
 const MAX_DATE_LENGTH = 100;
 
 /**
- * The instant that a feed's date stands for, to the second, or null if it has no sure reading.
- * `Date.parse` won't do: it reads "Week 1" as 2001, and a time with no zone as local rather than UTC.
+ * Parses a feed's date into epoch milliseconds, to the second. Returns null if it is invalid or ambiguous.
+ * `Date.parse` reads "Week 1" as 2001 and a time without a zone as local, and rejects "ET".
  */
 export function parseDate(written: string | undefined): number | null {
-  const text = written?.trim().slice(0, MAX_DATE_LENGTH) ?? '';
+  const text = written?.trim().slice(0, MAX_DATE_LENGTH).replace(ASCTIME, '$1 $3 $2') ?? '';
   for (const form of DAY_FORMS) {
     const match = form.exec(text);
     const midnight = match?.groups ? midnightOf(match.groups) : null;
     if (match && midnight !== null) {
-      return instantOn(midnight, text.slice(match.index + match[0].length));
+      return addTimeOfDay(midnight, text.slice(match.index + match[0].length));
     }
   }
   return null;
@@ -72,11 +74,13 @@ function monthNamed(name: string): number {
   return MONTHS.findIndex((starts) => starts.some((start) => name.startsWith(start)));
 }
 
-function instantOn(midnight: number, clock: string): number {
+/** Adds the time and zone written in `clock` to `midnight`. Returns null if a field is out of range. */
+function addTimeOfDay(midnight: number, clock: string): number | null {
   const [, hours = 0, minutes = 0, seconds = 0, half, zone = ''] = CLOCK.exec(clock) ?? [];
+  if (Number(hours) > 24 || Number(minutes) > 59 || Number(seconds) > 60) return null;
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
-  const onTheWall = new Date(midnight).setUTCHours(hour, Number(minutes), Number(seconds));
-  return onTheWall - offsetOf(zone, onTheWall);
+  const localTime = new Date(midnight).setUTCHours(hour, Number(minutes), Number(seconds));
+  return localTime - offsetOf(zone, localTime);
 }
 
 function offsetOf(zone: string, around: number): number {

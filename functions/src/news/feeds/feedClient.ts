@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliDecompress, unzip } from 'node:zlib';
-import { Agent, request, type Dispatcher } from 'undici';
+import { Agent, parseMIMEType, request, type Dispatcher } from 'undici';
 import { SECOND } from '@domain/time';
 import { guardedConnector } from './addressGuard';
 import type { AddressPolicy } from './addressPolicy';
@@ -112,7 +112,7 @@ export class FeedClient {
       const status = reply.statusCode;
       const movedTo = permanent && url !== feedUrl ? url : null;
       if (status < 300) {
-        return { body: await bodyOf(reply, url), validators: validatorsOf(reply), movedTo };
+        return { body: await readBody(reply, url), validators: validatorsOf(reply), movedTo };
       }
       await reply.body.dump();
       if (status === 304) return { body: null, validators: sent, movedTo };
@@ -133,13 +133,14 @@ function header({ headers }: Reply, name: string): string | undefined {
   return [headers[name]].flat()[0];
 }
 
-async function bodyOf(reply: Reply, url: string): Promise<FeedBody> {
+async function readBody(reply: Reply, url: string): Promise<FeedBody> {
   const received = Buffer.from(await reply.body.arrayBuffer());
   const decompress = DECOMPRESSORS.get(header(reply, 'content-encoding')?.toLowerCase() ?? '');
+  const mimeType = parseMIMEType(header(reply, 'content-type') ?? '');
   return {
     bytes: (await decompress?.(received, { maxOutputLength: MAX_FEED_BYTES })) ?? received,
     url,
-    charset: header(reply, 'content-type')?.match(/charset\s*=\s*["']?([\w:.-]+)/i)?.[1],
+    charset: mimeType === 'failure' ? undefined : mimeType.parameters.get('charset'),
   };
 }
 

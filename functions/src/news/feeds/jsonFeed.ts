@@ -45,10 +45,10 @@ export function readJsonFeed(json: string): RawFeed {
   const result = v.safeParse(FeedSchema, parseJson(json));
   if (!result.success) throw notAFeed();
   const { title, feed_url, home_page_url, items } = result.output;
-  return { title, selfLink: feed_url, siteLink: home_page_url, items: items.flatMap(itemOf) };
+  return { title, selfLink: feed_url, siteLink: home_page_url, items: items.flatMap(readItem) };
 }
 
-function itemOf(value: unknown): RawItem[] {
+function readItem(value: unknown): RawItem[] {
   const { success, output: item } = v.safeParse(ItemSchema, value);
   if (!success || !item.title) return [];
   return [
@@ -56,7 +56,7 @@ function itemOf(value: unknown): RawItem[] {
       title: item.title,
       link: item.url ?? item.external_url ?? webUrl(item.id) ?? undefined,
       guid: item.id,
-      date: item.date_published ?? item.date_modified,
+      dates: [item.date_published, item.date_modified],
       summaryHtml: item.summary && escapeUTF8(item.summary),
       contentHtml: item.content_html ?? escapeUTF8(item.content_text ?? ''),
       image: item.image ?? item.banner_image,

@@ -1,21 +1,22 @@
-import { isAscii, isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
+import { decodeHTMLStrict } from 'entities';
 import { parseDate } from './dates';
 import type { FeedBody } from './feedClient';
 import { FeedError } from './feedError';
+import { isTemplateImage } from './images';
 import { readJsonFeed } from './jsonFeed';
 import { canonicalUrl, webUrl } from './links';
 import { readHtml, stripHeadlineTags, tidy } from './plainText';
 import type { RawFeed, RawItem } from './rawFeed';
+import { buildSummary } from './summary';
 import { readXmlFeed } from './xmlFeed';
 
 const MAX_ITEMS = 200;
 /** A feed that is all repeats or bad links is not searched to its end. */
 const MAX_ITEMS_TRIED = 5 * MAX_ITEMS;
 const MAX_TITLE_LENGTH = 300;
-const MAX_SUMMARY_LENGTH = 280;
-/** WordPress, which most fan sites run, ends every summary with this. */
-const FEED_FOOTER = /\sThe post .{1,300} (appeared first|first appeared) on .{1,100}$/s;
+/** Covers the XML declaration, but not a `<meta charset>` in an item's HTML. */
+const XML_DECLARATION_BYTES = 80;
 
 /** What is kept of an item: plain text and web addresses. */
 export interface FeedItem {
@@ -36,71 +37,109 @@ export interface Feed {
   items: FeedItem[];
 }
 
-/** Turns the bytes of an RSS, Atom or JSON feed into its newest items. Throws a `FeedError`. */
-export function parseFeed(body: FeedBody): Feed {
-  const text = decode(body).trimStart();
+interface CandidateItem extends FeedItem {
+  /** The first image in the item's HTML. Null if the feed declares `imageUrl`. */
+  embeddedImageUrl: string | null;
+}
+
+/** Parses the bytes of an RSS, Atom or JSON feed into its newest items. Throws a `FeedError`. */
+export function parseFeed({ bytes, charset, url }: FeedBody): Feed {
+  const text = decodeBuffer(bytes, {
+    transportLayerEncodingLabel: charset,
+    defaultEncoding: 'utf-8',
+    maxBytes: XML_DECLARATION_BYTES,
+  }).trimStart();
   if (!text) throw new FeedError('The feed is empty.');
   const raw = text.startsWith('{') ? readJsonFeed(text) : readXmlFeed(text);
-  const items = newestItems(raw, resolveBase(body.url, [raw.selfLink, raw.siteLink]));
+  const items = selectNewestItems(raw, resolveBase(url, [raw.selfLink, raw.siteLink]));
   if (items.length === 0 && raw.items.length > 0) {
     throw new FeedError('No item of the feed has both a headline and a web link.');
   }
-  // A slice of a string keeps the whole string alive; a copy lets the feed's text be freed.
+  // A string slice retains its parent string; cloning lets `text` be garbage-collected.
   return structuredClone({
     title: tidy(raw.title ?? '', MAX_TITLE_LENGTH),
-    items: withoutSharedGuids(items),
+    items: removeSharedValues(items),
   });
-}
-
-function decode({ bytes, charset }: FeedBody): string {
-  // Labels are often wrong, while other encodings' accents are almost never valid UTF-8.
-  const label = isUtf8(bytes) && !isAscii(bytes) ? 'utf-8' : charset;
-  return decodeBuffer(bytes, { transportLayerEncodingLabel: label });
 }
 
 function resolveBase(url: string, links: (string | undefined)[] = []): string {
   return links.reduce<string>((base, link) => webUrl(link, base) ?? base, url);
 }
 
-function newestItems(feed: RawFeed, base: string): FeedItem[] {
+/** Links inside CDATA sections are often still entity-escaped. */
+function resolveLink(link: string | undefined, base: string): string | null {
+  return webUrl(link && decodeHTMLStrict(link), base);
+}
+
+function selectNewestItems(feed: RawFeed, base: string): CandidateItem[] {
   const dated = feed.items
-    .map((raw) => ({ raw, time: parseDate(raw.date) }))
+    .map((raw) => ({ raw, time: parseFirstDate(raw.dates) }))
     .sort((a, b) => (b.time ?? 0) - (a.time ?? 0))
     .slice(0, MAX_ITEMS_TRIED);
 
-  const items: FeedItem[] = [];
-  const seen = new Set<string>();
+  const items: CandidateItem[] = [];
+  const seenKeys = new Set<string>();
   for (const { raw, time } of dated) {
-    const item = normalise(raw, time, resolveBase(base, raw.bases));
+    const item = normaliseItem(raw, time, resolveBase(base, raw.bases));
     if (!item) continue;
     const keys = item.date ? [item.canonicalUrl, item.date + item.title] : [item.canonicalUrl];
-    if (keys.some((key) => seen.has(key))) continue;
-    keys.forEach((key) => seen.add(key));
+    if (keys.some((key) => seenKeys.has(key))) continue;
+    keys.forEach((key) => seenKeys.add(key));
     if (items.push(item) === MAX_ITEMS) break;
   }
   return items;
 }
 
-function normalise(raw: RawItem, time: number | null, base: string): FeedItem | null {
-  const url = webUrl(raw.link, base);
+function parseFirstDate(dates: RawItem['dates']): number | null {
+  for (const date of dates) {
+    const time = date && parseDate(date);
+    if (time) return time;
+  }
+  return null;
+}
+
+function normaliseItem(raw: RawItem, time: number | null, base: string): CandidateItem | null {
+  const url = resolveLink(raw.link, base);
   const title = tidy(raw.titleIsHtml ? stripHeadlineTags(raw.title) : raw.title, MAX_TITLE_LENGTH);
   if (!url || !title) return null;
 
+  const imageUrl = resolveLink(raw.image, base);
+  let embeddedImageUrl: string | null = null;
   let summary = '';
-  let imageUrl = webUrl(raw.image, base);
   for (const html of [raw.summaryHtml, raw.contentHtml]) {
-    if (!html || (summary && imageUrl)) continue;
+    if (!html || (summary && (imageUrl || embeddedImageUrl))) continue;
     const { text, picture } = readHtml(html);
-    summary ||= tidy(text.replace(FEED_FOOTER, ''), MAX_SUMMARY_LENGTH);
-    imageUrl ??= webUrl(picture, url);
+    summary ||= buildSummary(html, text);
+    if (!imageUrl) embeddedImageUrl ??= webUrl(picture, url);
   }
-  const date = time === null ? null : new Date(time).toISOString();
-  const guid = raw.guid ?? null;
-  return { url, canonicalUrl: canonicalUrl(url), guid, title, summary, imageUrl, date };
+  return {
+    url,
+    canonicalUrl: canonicalUrl(url),
+    guid: raw.guid ?? null,
+    title,
+    summary,
+    imageUrl,
+    embeddedImageUrl,
+    date: time === null ? null : new Date(time).toISOString(),
+  };
 }
 
-function withoutSharedGuids(items: FeedItem[]): FeedItem[] {
-  const uses = new Map<string | null, number>();
-  for (const { guid } of items) uses.set(guid, (uses.get(guid) ?? 0) + 1);
-  return items.map((item) => (uses.get(item.guid) === 1 ? item : { ...item, guid: null }));
+/** Clears each GUID that is not unique in `items`, and each embedded template image. */
+function removeSharedValues(items: CandidateItem[]): FeedItem[] {
+  const guidCounts = countValues(items.map(({ guid }) => guid));
+  const imageCounts = countValues(items.map(({ embeddedImageUrl }) => embeddedImageUrl));
+  return items.map(({ embeddedImageUrl, ...item }) => {
+    const isTemplate = isTemplateImage(imageCounts.get(embeddedImageUrl) ?? 0, items.length);
+    return {
+      ...item,
+      guid: guidCounts.get(item.guid) === 1 ? item.guid : null,
+      imageUrl: item.imageUrl ?? (isTemplate ? null : embeddedImageUrl),
+    };
+  });
+}
+
+function countValues<T>(values: T[]): Map<T, number> {
+  const counts = new Map<T, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
 }

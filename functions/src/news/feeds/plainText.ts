@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { Parser, type Handler } from 'htmlparser2';
+import { isThumbnailCandidate } from './images';
 import { MAX_FIELD_LENGTH } from './rawFeed';
 
 /** Elements that sit within a line, so that no space belongs around them. */
@@ -13,20 +14,17 @@ const BREAKING_TAG = /<\/?(?:br|p|div|img|h[1-6])(?:\s[^<>]*)?\/?>|<(script|styl
 const INVISIBLE = /[\u00ad\u200b\u202a-\u202e\u2066-\u2069\p{Cs}]/gu;
 const UNTIDY_SPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
 
-/** Counters, share buttons and emoji, which feeds send as images. */
-const NOT_PICTURES = [
-  /^data:/i,
-  /\/(~r|~ff|emoji|smilies)\//i,
-  /(gravatar\.com|doubleclick\.net)\//i,
-  /\/(facebook|twitter|email|share|rss|pixel|spacer)\.(gif|png)/i,
-];
-const MIN_PICTURE_SIDE = 50;
+/** HTML that the feed escaped twice starts with an escaped tag. */
+const ESCAPED_HTML = /^&lt;(p|div|a|img|figure)\b/i;
+/** A CDATA section that the feed escaped, so that the XML parser returned it as text. */
+const CDATA_SECTION = /^<!\[CDATA\[(.*)\]\]>$/s;
 /** The parser slows with depth, and no summary lies deeper than this. */
 const MAX_HTML_DEPTH = 100;
 
 /** Removes the markup that headlines carry. Other angle brackets, as in "<3" or "<name>", are text. */
 export function stripHeadlineTags(title: string): string {
-  return title.includes('<') ? title.replace(BREAKING_TAG, ' ').replace(INLINE_TAG, '') : title;
+  if (!title.includes('<')) return title;
+  return title.replace(CDATA_SECTION, '$1').replace(BREAKING_TAG, ' ').replace(INLINE_TAG, '');
 }
 
 /** One line of readable text, cut at a word if it is too long. */
@@ -42,10 +40,11 @@ export function tidy(text: string, maxLength: number): string {
   return `${start.replace(/[.,;:\p{Cs}]$/u, '')}…`;
 }
 
-/** The text and the first picture of a piece of HTML. */
+/** Extracts the text and the first thumbnail URL from an HTML fragment. */
 export function readHtml(html: string): { text: string; picture?: string } {
   const reader = new HtmlReader();
-  reader.parser.end(html.slice(0, MAX_FIELD_LENGTH));
+  const fragment = html.replace(CDATA_SECTION, '$1').slice(0, MAX_FIELD_LENGTH);
+  reader.parser.end(ESCAPED_HTML.test(fragment) ? decodeHTMLStrict(fragment) : fragment);
   return reader;
 }
 
@@ -57,7 +56,7 @@ class HtmlReader implements Partial<Handler> {
   private skipping = 0;
 
   onopentag(tag: string, attributes: Record<string, string>): void {
-    if (tag === 'img' && isPicture(attributes)) this.picture ??= attributes.src;
+    if (tag === 'img' && isThumbnailCandidate(attributes)) this.picture ??= attributes.src;
     this.pass(tag, 1);
   }
 
@@ -75,9 +74,4 @@ class HtmlReader implements Partial<Handler> {
     if (NOT_PROSE.includes(tag)) this.skipping += step;
     if (!INLINE.includes(tag)) this.text += ' ';
   }
-}
-
-function isPicture({ src, width, height }: Record<string, string>): boolean {
-  const isTiny = [width, height].some((side) => parseInt(side ?? '', 10) < MIN_PICTURE_SIDE);
-  return !!src && !isTiny && !NOT_PICTURES.some((form) => form.test(src));
 }

@@ -6,7 +6,8 @@ export interface RawItem {
   titleIsHtml?: boolean;
   link?: string;
   guid?: string;
-  date?: string;
+  /** Date fields in order of preference. */
+  dates: (string | undefined)[];
   summaryHtml?: string;
   contentHtml?: string;
   image?: string;

@@ -1,6 +1,7 @@
 import { escapeUTF8 } from 'entities';
 import { isWebUrl } from '@domain/urls';
 import { FeedError } from './feedError';
+import { isDecorationUrl } from './images';
 import type { RawFeed, RawItem } from './rawFeed';
 import { scanXml, type XmlField } from './xmlScanner';
 
@@ -12,7 +13,7 @@ export function readXmlFeed(xml: string): RawFeed {
   const items: RawItem[] = [];
   const { channel, complete } = scanXml(xml, (fields, bases) => {
     const title = fieldOf(fields, 'title', 'dc:title', 'media:title');
-    if (title) items.push(itemOf(title, fields, bases));
+    if (title) items.push(readItem(title, fields, bases));
   });
   if (!complete && items.length === 0) throw new FeedError('The feed is cut short.');
   return {
@@ -23,16 +24,16 @@ export function readXmlFeed(xml: string): RawFeed {
   };
 }
 
-function itemOf(title: XmlField, fields: XmlField[], bases: string[]): RawItem {
+function readItem(title: XmlField, fields: XmlField[], bases: string[]): RawItem {
   return {
     title: title.text,
     titleIsHtml: title.attributes.type !== 'text',
     link: pageLinkOf(fields) ?? permalinkOf(fields),
     guid: textOf(fields, 'guid', 'id'),
-    date: textOf(fields, ...DATE_FIELDS),
+    dates: DATE_FIELDS.map((name) => textOf(fields, name)),
     summaryHtml: htmlOf(fields, 'description', 'summary'),
     contentHtml: htmlOf(fields, 'content:encoded', 'content', 'media:description'),
-    image: imageOf(fields),
+    image: findImageUrl(fields),
     bases,
   };
 }
@@ -78,14 +79,17 @@ function named(fields: XmlField[], wanted: string): XmlField[] {
   return fields.filter(({ name }) => name === wanted);
 }
 
-function imageOf(fields: XmlField[]): string | undefined {
-  const [best] = [
+function findImageUrl(fields: XmlField[]): string | undefined {
+  const candidates = [
     ...named(fields, 'media:content').filter(isImage).sort(widestFirst),
     ...named(fields, 'media:thumbnail').sort(widestFirst),
     ...[...named(fields, 'enclosure'), ...linksOf(fields, 'enclosure')].filter(isImage),
     ...named(fields, 'itunes:image'),
+    ...named(fields, 'image').filter(({ text }) => isWebUrl(text)),
   ];
-  return best?.attributes.url ?? best?.attributes.href;
+  return candidates
+    .map(({ attributes, text }) => attributes.url ?? attributes.href ?? text)
+    .find((url) => url && !isDecorationUrl(url));
 }
 
 function isImage({ attributes: { medium, type, url, href } }: XmlField): boolean {
