@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -8,7 +7,7 @@ const MEGABYTE = 1024 * 1024;
 
 const FAULTS: Record<string, string> = {
   ENOENT: 'there is no such file',
-  EISDIR: 'it is a folder',
+  EISDIR: 'it is a directory',
   EACCES: 'permission was denied',
 };
 
@@ -22,8 +21,8 @@ export async function readBytes(path: string, maxBytes: number): Promise<Buffer>
   return bytes;
 }
 
-/** Reads a file as editors and spreadsheets save it: UTF-8, UTF-16 with its mark, or Windows-1252. */
+/** Reads a UTF-8 file, or a UTF-16 file with a byte order mark. Invalid bytes become U+FFFD. */
 export async function readText(path: string): Promise<string> {
   const bytes = await readBytes(path, MEGABYTE);
-  return decodeBuffer(bytes, { userEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252' });
+  return decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
 }

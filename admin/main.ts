@@ -14,7 +14,7 @@ const commands = [
 ];
 
 const program = new Command('admin').description("The operator's commands for Hashmark.");
-for (const command of commands) program.addCommand(command.showHelpAfterError());
+for (const command of commands) program.addCommand(command);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

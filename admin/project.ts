@@ -1,7 +1,8 @@
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { askOperator } from './confirm';
+import { describeProjectError } from './projectErrors';
 
 export interface ProjectOptions {
   project: string;
@@ -15,15 +16,20 @@ export interface Project {
   confirm: (question: string) => Promise<void>;
 }
 
-/** A command that changes a Firebase project. There is no default project, on purpose. */
-export function projectCommand(name: string): Command {
+function parseProjectId(projectId: string): string {
+  if (/^[a-z][a-z0-9.:-]*$/.test(projectId)) return projectId;
+  throw new InvalidArgumentError('A project id has lower-case letters, digits and hyphens.');
+}
+
+/** Creates a command that changes a Firebase project. `--project` deliberately has no default. */
+export function createProjectCommand(name: string): Command {
   return new Command(name)
-    .requiredOption('--project <id>', 'the Firebase project to change')
+    .requiredOption('--project <id>', 'the Firebase project to change', parseProjectId)
     .option('--yes', 'go ahead without asking');
 }
 
-/** Says which project is about to change, and connects to it for the length of `work`. */
-export async function withProject(
+/** Prints `options.project`, and runs `work` with a connection to that project. */
+export async function runWithProject(
   options: ProjectOptions,
   work: (project: Project) => Promise<void>,
 ): Promise<void> {
@@ -41,6 +47,9 @@ export async function withProject(
         if (!options.yes) await askOperator(`${question} This changes ${options.project}.`);
       },
     });
+  } catch (error) {
+    const description = describeProjectError(error, options.project);
+    throw description ? new Error(description, { cause: error }) : error;
   } finally {
     await deleteApp(app);
   }

@@ -23,7 +23,9 @@ export const importRosterCommand = new Command('import-roster')
   .action(async (path: string, { team, yes }: ImportOptions) => {
     const { names, skipped } = readRoster(await readText(path));
     for (const { line, text } of skipped) {
-      console.warn(`Skipped line ${line}, which lacks a name or any other detail: ${text}`);
+      console.warn(
+        `Skipped line ${line}, which lacks a name or any other detail: ${JSON.stringify(text)}`,
+      );
     }
     if (team) await updateTeamFile(team, names, yes);
     else console.log(JSON.stringify(withRoster([], names), null, 2));

@@ -4,7 +4,12 @@ import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import type { User } from '@domain/accounts/user';
 import { nullIfAbsent } from '../../functions/src/accounts/authUsers';
 import { logDocument, type LoggedAction } from '../../functions/src/community/moderationLog';
-import { projectCommand, withProject, type Project, type ProjectOptions } from '../project';
+import {
+  createProjectCommand,
+  runWithProject,
+  type Project,
+  type ProjectOptions,
+} from '../project';
 
 interface Account {
   login: UserRecord;
@@ -67,22 +72,22 @@ function accountCommand(
   description: string,
   work: (project: Project, account: Account) => Promise<void>,
 ): Command {
-  return projectCommand(name)
+  return createProjectCommand(name)
     .description(description)
     .argument('<account>', 'its e-mail address or user id')
     .action((who: string, options: ProjectOptions) =>
-      withProject(options, async (project) => work(project, await findAccount(project, who))),
+      runWithProject(options, async (project) => work(project, await findAccount(project, who))),
     );
 }
 
 export const moderatorCommands: Command[] = [
-  accountCommand('grant-moderator', 'Give an account the moderator role.', (project, account) =>
+  accountCommand('grant-moderator', 'give an account the moderator role', (project, account) =>
     setRole(project, account, 'moderator'),
   ),
   accountCommand(
     'revoke-moderator',
-    'Take the moderator role from an account.',
+    'take the moderator role from an account',
     (project, account) => setRole(project, account, 'fan'),
   ),
-  accountCommand('lift-suspension', 'Let a suspended fan post again.', liftSuspension),
+  accountCommand('lift-suspension', 'let a suspended fan post again', liftSuspension),
 ];

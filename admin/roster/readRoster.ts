@@ -1,22 +1,20 @@
 import { parse } from 'csv-parse/sync';
 import { wordsOf } from '@domain/text';
+import { isCaption, parsePlayerName } from './playerName';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** Column headings in lower case without spaces or punctuation, the surest first. */
-const HEADINGS = {
-  full: ['fullname', 'playername', 'displayname', 'name', 'player', 'players', 'athlete'],
+/** Column headers in lower case without spaces or punctuation, in order of preference. */
+const HEADERS = {
+  full: ['displayname', 'fullname', 'playername', 'name', 'player', 'players', 'athlete'],
   first: ['firstname', 'first', 'givenname', 'forename'],
   last: ['lastname', 'last', 'surname', 'familyname'],
   suffix: ['suffix'],
 };
 
-/** Two words or more, in the letters that headlines and topic ids use. */
-const NAME = /^(?=\p{L}.*[ ,]\p{L})[\p{Script=Latin}\p{M}.,'"() -]+$/u;
-
 export interface Roster {
   names: string[];
-  /** The rows under the heading that hold no player, such as "Practice squad" or a total. */
+  /** The rows under the header that hold no player, such as "Practice squad" or a total. */
   skipped: { line: number; text: string }[];
 }
 
@@ -25,18 +23,20 @@ interface Row {
   cells: string[];
 }
 
-/** Finds the players' names in a spreadsheet saved as text. */
+/** Extracts the player names from the CSV `text` of a roster. */
 export function readRoster(text: string): Roster {
+  if (!text.trim()) throw new Error('The roster is empty.');
+  if (text.includes('\0')) throw new Error('The roster is not text: save it as "CSV UTF-8".');
   for (const delimiter of DELIMITERS) {
-    const rows = rowsOf(text, delimiter);
-    const start = rows.findIndex(({ cells }) => nameColumns(cells).length > 0);
-    const heading = rows[start];
-    if (heading) return playersIn(rows.slice(start + 1), heading.cells);
+    const rows = parseRows(text, delimiter);
+    const headerIndex = rows.findIndex(({ cells }) => findNameColumns(cells).length > 0);
+    const header = rows[headerIndex];
+    if (header) return extractPlayers(rows.slice(headerIndex + 1), header.cells);
   }
   throw new Error('No column is headed "Name" or "Player", nor "First name" and "Last name".');
 }
 
-function rowsOf(text: string, delimiter: string): Row[] {
+function parseRows(text: string, delimiter: string): Row[] {
   const rows: Row[] = [];
   parse(text, {
     delimiter,
@@ -44,7 +44,7 @@ function rowsOf(text: string, delimiter: string): Row[] {
     relax_column_count: true,
     relax_quotes: true,
     on_record(record: string[], { lines }) {
-      const cells = record.map(asTyped);
+      const cells = record.map(normaliseCell);
       if (cells.some(Boolean)) rows.push({ line: lines, cells });
       return null;
     },
@@ -52,43 +52,46 @@ function rowsOf(text: string, delimiter: string): Row[] {
   return rows;
 }
 
-/** Undoes what word processors and web pages do to spaces and punctuation. */
-function asTyped(cell: string): string {
+/** Replaces typographic spaces and punctuation with their ASCII forms. */
+function normaliseCell(cell: string): string {
   return cell
     .normalize()
     .replace(/[‘’`]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/\p{Pd}/gu, '-')
-    .replace(/\s+/g, ' ')
+    .replace(/\p{Zs}+/gu, ' ')
     .trim();
 }
 
-/** The columns that together hold a name, if this row is the heading. */
-function nameColumns(cells: string[]): number[] {
-  const headings = cells.map((cell) => wordsOf(cell).join(''));
-  const columnOf = (names: string[]): number[] =>
-    names.flatMap((name) => (headings.includes(name) ? headings.indexOf(name) : [])).slice(0, 1);
-  const parts = [...columnOf(HEADINGS.first), ...columnOf(HEADINGS.last)];
-  return parts.length === 2 ? [...parts, ...columnOf(HEADINGS.suffix)] : columnOf(HEADINGS.full);
+/** Returns the indexes of the columns that form a name, or [] if `cells` is not a header row. */
+function findNameColumns(cells: string[]): number[] {
+  // A cell such as "#;Name" means that the row was split on the wrong delimiter.
+  const headers = cells.map((cell) =>
+    DELIMITERS.some((delimiter) => cell.includes(delimiter)) ? '' : wordsOf(cell).join(''),
+  );
+  const findColumn = (names: string[]): number[] =>
+    names.flatMap((name) => (headers.includes(name) ? headers.indexOf(name) : [])).slice(0, 1);
+  // Where both exist, the first-name column holds the legal name, which headlines don't use.
+  const fullNameColumn = findColumn(HEADERS.full);
+  if (fullNameColumn.length > 0) return fullNameColumn;
+  const partColumns = [...findColumn(HEADERS.first), ...findColumn(HEADERS.last)];
+  return partColumns.length === 2 ? [...partColumns, ...findColumn(HEADERS.suffix)] : [];
 }
 
-function playersIn(rows: Row[], heading: string[]): Roster {
-  const columns = nameColumns(heading);
+function extractPlayers(rows: Row[], header: string[]): Roster {
+  const columns = findNameColumns(header);
   const hasDetails = (cells: string[]): boolean =>
     cells.some((cell, column) => cell && !columns.includes(column));
   const playersHaveDetails = rows.filter(({ cells }) => hasDetails(cells)).length > rows.length / 2;
 
   const roster: Roster = { names: [], skipped: [] };
   for (const { line, cells } of rows) {
-    if (nameColumns(cells).length > 0) continue;
+    if (findNameColumns(cells).length > 0) continue;
     const name = columns.flatMap((column) => cells[column] || []).join(' ');
-    const isCaption = playersHaveDetails && !hasDetails(cells);
-    if (!name || isCaption || /^(grand )?total\b/i.test(name)) {
+    if (!name || isCaption(name) || (playersHaveDetails && !hasDetails(cells))) {
       roster.skipped.push({ line, text: cells.filter(Boolean).join(', ') });
-    } else if (NAME.test(name)) {
-      roster.names.push(name);
     } else {
-      throw new Error(`Line ${line}: ${JSON.stringify(name)} is not a first name and a surname.`);
+      roster.names.push(parsePlayerName(name, line));
     }
   }
   if (roster.names.length === 0) throw new Error('The roster has no players.');

@@ -38,13 +38,18 @@ function fieldName({ path }: v.BaseIssue<unknown>): string {
 }
 
 function parseJson(text: string, path: string): unknown {
+  if (!text.trim()) throw new Error(`${path} is empty.`);
   try {
     return JSON.parse(text);
   } catch (error) {
-    const reason = (error as SyntaxError).message.replace(
-      /at position (\d+).*/,
-      (_, position) => `on line ${text.slice(0, Number(position)).split('\n').length}`,
-    );
+    // V8 reports either a character offset or a multi-line excerpt.
+    const reason = (error as SyntaxError).message
+      .replace(/\s+/g, ' ')
+      .replace(/ is not valid JSON$/, '')
+      .replace(
+        /at position (\d+).*/,
+        (_, position) => `on line ${text.slice(0, Number(position)).split('\n').length}`,
+      );
     throw new Error(`${path} is not valid JSON: ${reason}`);
   }
 }

@@ -10,7 +10,15 @@ const MAX_CHANNELS = 50;
 const MAX_ID_LENGTH = 64;
 const MAX_NAME_LENGTH = 80;
 
-const Text = v.pipe(v.string('must be text in quotes'), v.trim(), v.normalize());
+const URL_USERINFO = /^https?:\/\/[^/?#]*@/i;
+
+const Text = v.pipe(
+  v.string('must be text in quotes'),
+  v.excludes('\ufffd', 'has an invalid character: save the file as UTF-8'),
+  v.transform((text) => text.replace(/\s+/g, ' ')),
+  v.trim(),
+  v.normalize(),
+);
 
 const Name = v.pipe(
   Text,
@@ -59,7 +67,11 @@ export const TeamFileSchema: v.GenericSchema<unknown, Catalogue> = fields({
   team: fields({
     name: Name,
     nickname: Name,
-    abbreviation: v.pipe(Text, v.regex(/^[A-Z]{2,4}$/, 'must be 2 to 4 capitals, like "WSH"')),
+    abbreviation: v.pipe(
+      Text,
+      v.toUpperCase(),
+      v.regex(/^[A-Z]{2,4}$/, 'must be 2 to 4 letters, like "WSH"'),
+    ),
     aliases: Aliases,
     color: v.pipe(Text, v.regex(/^#[0-9a-f]{6}$/i, 'must be a colour like "#5A1414"')),
   }),
@@ -71,10 +83,15 @@ export const TeamFileSchema: v.GenericSchema<unknown, Catalogue> = fields({
         Text,
         v.toLowerCase(),
         v.regex(/^[^\s/@]+$/, 'must be a host name, like "hogshaven.com"'),
+        v.transform((domain) => domain.replace(/^www\./, '')),
       ),
       feedUrl: v.pipe(
         Text,
         v.check((url) => isWebUrl(url) && URL.canParse(url), 'must be an http(s) address'),
+        v.check(
+          (url) => !URL_USERINFO.test(url),
+          'must not hold a login, since sources are public',
+        ),
       ),
       active: v.optional(v.boolean('must be true or false'), true),
       scope: v.optional(either('team', 'league'), 'team'),

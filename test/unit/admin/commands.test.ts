@@ -60,10 +60,7 @@ test('preview fails, with the reason, when every feed does', async () => {
 
 test("import-roster puts an Excel file's players in a team file", async () => {
   const team = teamFile();
-  const roster = scratchFile(
-    'roster.csv',
-    Buffer.from('Name\r\nTavish Okonde\r\nAndrés Peñaluna\r\n', 'latin1'),
-  );
+  const roster = scratchFile('roster.csv', '\ufeffName\r\nTavish Okonde\r\nAndrés Peñaluna\r\n');
   const { stdout } = await admin(['import-roster', roster, '--team', team], 'y\n');
 
   expect(stdout).toContain("- topic De'Vontre Haldersby (haldersby)\n+ topic Andrés Peñaluna");

@@ -17,6 +17,14 @@ test.each([
     'sep=;\r\nHerons, 2026;\r\n;\r\nNo.;Player\r\n1;Tavish\u00a0Okonde \r\n2;Renzo McQuill Jr\r\n',
   ],
   ['split names and tabs', 'Last Name\tFirst Name\tSuffix\nOkonde\tTavish\t\nMcQuill\tRenzo\tJr.'],
+  ['one column with captions', 'Name\nOffense\nTavish Okonde\nPractice Squad\nRenzo McQuill Jr.'],
+  ['a number column headed #', '#;Name\n1;Tavish Okonde\n2;Renzo McQuill Jr.'],
+  ['status codes', 'Player\nTavish Okonde (IR)\nRenzo McQuill Jr.*+'],
+  ['appended positions', 'Player\nTavish Okonde - WR\n"Renzo McQuill Jr., QB"'],
+  [
+    'legal names beside full names',
+    'full_name,first_name,last_name\nTavish Okonde,Octavius,Okonde\nRenzo McQuill Jr.,Lorenzo,McQuill',
+  ],
   ['surname first, in capitals', 'NAME\n"OKONDE, TAVISH"\n"MCQUILL JR., RENZO"'],
   [
     'sections, repeats and a total',
@@ -32,6 +40,9 @@ test.each([
 test.each([
   ['Tavish Okonde,WR', 'No column is headed "Name"'],
   ['name,position\n', 'no players'],
+  ['PK\u0003\u0004\u0000', 'not text'],
+  ['name\nAndr\ufffds Ray', 'Line 2 is not valid UTF-8'],
+  ['name\n"Tavish Okonde\nCaptain"', 'is not a first name and a surname'],
   ['name,position\n\nOkonde,WR', 'Line 3: "Okonde" is not a first name and a surname'],
 ])('%j is refused with its cause', (csv, message) => {
   expect(() => readRoster(csv)).toThrow(message);

@@ -14,6 +14,20 @@ test('a file saved by Windows, with stray spaces and capitals, reads like a clea
 });
 
 test.each([
+  ['"HCH"', '"hch"'],
+  ['"a.example"', '"www.a.example"'],
+  ['Harbor City', 'Harbor\u00a0City'],
+])('%s typed as %s gives the same team', async (clean, typed) => {
+  expect(await read(json.replace(clean, typed))).toEqual(team);
+});
+
+test('a name in a legacy encoding is refused with its field', async () => {
+  const bytes = Buffer.from(json.replace('Tavish', 'Andrés'), 'latin1');
+  await expect(read(bytes)).rejects.toThrow('topics[0].name has an invalid character');
+});
+
+test.each([
+  ['//feeds.example/b', '//me:secret@feeds.example/b', 'sources[1].feedUrl must not hold a login'],
   ['https://feeds.example/b', 'feeds.example/b', 'sources[1].feedUrl must be an http(s) address'],
   ['"id": "b"', '"id": "a"', 'sources[1] has the id of an earlier entry'],
   ['"id": "okonde"', '"id": "a/b"', 'topics[0].id must be letters'],
