@@ -15,6 +15,8 @@ import { PressGuardContext } from './Touchable';
 
 const SLOP = 12;
 const TRIGGER_DISTANCE = 72;
+/** A swipe that starts this close to the left edge belongs to the system's back gesture. */
+const BACK_GESTURE_WIDTH = 24;
 
 interface SwipeAction {
   icon: IconName;
@@ -35,15 +37,16 @@ interface SwipeRowProps {
 /** A row that uncovers an action as it is swiped right or left, and performs it on release. */
 export function SwipeRow({ onRight, onLeft, rounded = 0, children }: SwipeRowProps): ReactNode {
   const offset = useSharedValue(0);
-  const least = onLeft ? -Infinity : 0;
-  const most = onRight ? Infinity : 0;
+  const minOffset = onLeft ? -Infinity : 0;
+  const maxOffset = onRight ? Infinity : 0;
   const trigger = (distance: number): void => (distance > 0 ? onRight : onLeft)?.onTrigger();
 
   const pan = Gesture.Pan()
+    .hitSlop({ left: -BACK_GESTURE_WIDTH })
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
-      offset.set(Math.min(most, Math.max(least, translationX)));
+      offset.set(Math.min(maxOffset, Math.max(minOffset, translationX)));
     })
     .onEnd((_, completed) => {
       if (completed && Math.abs(offset.get()) >= TRIGGER_DISTANCE)

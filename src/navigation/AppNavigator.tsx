@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { commonStrings } from '@/i18n/en/common';
 import { screenTitles } from '@/i18n/en/navigation';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -14,6 +15,9 @@ import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+/** Android's back button returns to Feed and then exits. A browser's follows its history. */
+const TAB_BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 function navigationTheme(colors: Colors): Theme {
   return {
@@ -33,7 +37,7 @@ function navigationTheme(colors: Colors): Theme {
 function AppTabs(): ReactNode {
   return (
     <Tabs.Navigator
-      backBehavior="fullHistory"
+      backBehavior={TAB_BACK_BEHAVIOR}
       layout={(frame) => <TabFrame {...(frame as TabFrameProps)} />}
       tabBar={() => null}
       screenOptions={{ headerShown: false }}

@@ -2,11 +2,8 @@ import {
   createNavigatorFactory,
   StackRouter,
   useNavigationBuilder,
-  type NavigationAction,
   type ParamListBase,
-  type Router,
   type StackActionHelpers,
-  type StackNavigationState,
   type StackRouterOptions,
   type TypedNavigator,
 } from '@react-navigation/native';
@@ -21,25 +18,14 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { sizes, themedStyles, useLayout } from '@/theme';
 import { BesideListContext, OpenClusterContext, ShownListContext } from './paneContexts';
+import { createPaneRouter, type StackState } from './paneRouter';
 import { StackView } from './StackView';
 
-type StackState = StackNavigationState<ParamListBase>;
-
-const CLOSES_WHAT_IS_ABOVE = new Set(['NAVIGATE', 'PUSH', 'GO_BACK']);
-
-/** A tablet's list stays pressable under an open article, so what it opens replaces the article. */
-function fromTheActingScreen<Action extends NavigationAction>(
-  router: Router<StackState, Action>,
-): Partial<Router<StackState, Action>> {
-  return {
-    getStateForAction(state, action, options) {
-      const index = state.routes.findIndex(({ key }) => key === action.source);
-      const closing = CLOSES_WHAT_IS_ABOVE.has(action.type) && index >= 0 && index < state.index;
-      const from = closing ? { ...state, index, routes: state.routes.slice(0, index + 1) } : state;
-      return router.getStateForAction(from, action, options);
-    },
-  };
-}
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 defaults to true, which takes right swipes away from swipe rows and web views.
+  fullScreenGestureEnabled: false,
+};
 
 type PaneNavigatorProps = NativeStackNavigatorProps & {
   /** False while another tab or Sign-in covers it. */
@@ -69,11 +55,11 @@ function PaneNavigator({
     NativeStackNavigationEventMap
   >(StackRouter, {
     ...options,
-    screenOptions: { headerShown: false },
+    screenOptions: SCREEN_OPTIONS,
     screenLayout: (screen) => (
       <ScreenBoundary navigation={screen.navigation}>{screen.children}</ScreenBoundary>
     ),
-    UNSTABLE_router: fromTheActingScreen,
+    UNSTABLE_router: createPaneRouter,
   });
 
   const split = layout !== 'phone' && placeholder !== undefined;
