@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppState, Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
 import type { Video } from '@domain/videos/video';
 import { ScoreStrip } from '@/components/scores/ScoreStrip';
 import { PlayerStage } from '@/components/videos/PlayerStage';
@@ -16,18 +17,6 @@ import { KICKOFF, at, final, game, live } from '../support/scores/games';
 
 jest.mock('@/services/scores/scoresDocuments');
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
-
-const mockInject = jest.fn();
-jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return {
-    WebView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ injectJavaScript: mockInject }), []);
-      return <View testID="player" {...props} />;
-    },
-  };
-});
 
 const VIDEO: Video = {
   id: 'clip',
@@ -63,10 +52,11 @@ function moveAppTo(state: 'active' | 'background') {
   act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, tell]) => tell(state)));
 }
 
-const player = () => screen.getByTestId('player').props;
+const player = () => screen.getByTestId('web-view').props;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   AppState.currentState = 'active';
   useScoresStore.setState(useScoresStore.getInitialState(), true);
   provideServices({ videoPlayerOrigin: 'https://player.example' } as AppServices);
@@ -147,7 +137,9 @@ test('the player names the app to YouTube, stays on its page and pauses in the b
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['https://player.example/channel']]);
 
   moveAppTo('background');
-  expect(mockInject).toHaveBeenCalledWith(expect.stringContaining('pauseVideo'));
+  expect(WebView.commands.injectJavaScript).toHaveBeenCalledWith(
+    expect.stringContaining('pauseVideo'),
+  );
 });
 
 test('a player that can’t load offers a retry, and one that refuses opens YouTube', async () => {

@@ -10,9 +10,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A View that keeps its props. Every instance shares the mocks in `WebView.commands`.
 jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react');
   const { View } = require('react-native');
-  return { __esModule: true, default: View, WebView: View };
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => WebView.commands, []);
+    return createElement(View, { testID: 'web-view', ...props });
+  }
+  WebView.commands = { goBack: jest.fn(), injectJavaScript: jest.fn() };
+  return { WebView };
 });
 
 // An icon would otherwise draw again, outside any test's control, once its font had loaded.

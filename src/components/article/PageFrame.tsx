@@ -1,8 +1,14 @@
-import type { ReactNode } from 'react';
-import { WebView } from 'react-native-webview';
+import { useRef, useState, type ReactNode } from 'react';
+import type { WebView } from 'react-native-webview';
 import type { ClusterArticle } from '@domain/news/cluster';
 import { isWebUrl } from '@domain/urls';
-import { openExternally } from '@/utils/links';
+import { useHardwareBack } from '@/navigation/useHardwareBack';
+import { upgradeToHttps } from '@/utils/links';
+import { RestrictedWebView } from '../RestrictedWebView';
+
+/** The OS routinely kills a background page's process, but a page that crashes it must not loop. */
+const MAX_RESTART_COUNT = 2;
+const PAUSE_SCRIPT = `document.querySelectorAll('video, audio').forEach((media) => media.pause()); true`;
 
 export interface PageFrameProps {
   article: ClusterArticle;
@@ -13,26 +19,35 @@ export interface PageFrameProps {
 
 /** An untrusted page. It has no `onMessage`, which would open a bridge to the app. */
 export function PageFrame({ article, onProgress, onFail }: PageFrameProps): ReactNode {
+  const webView = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const [restartCount, setRestartCount] = useState(0);
+
+  useHardwareBack(canGoBack, () => {
+    // If the page ignores goBack and reports no navigation, the next press leaves the screen.
+    setCanGoBack(false);
+    webView.current?.goBack();
+  });
+
+  const restartWebView = (): void => {
+    setCanGoBack(false);
+    setRestartCount(restartCount + 1);
+  };
+
   return (
-    <WebView
+    <RestrictedWebView
+      key={restartCount}
+      ref={webView}
       testID="publisher-page"
-      source={{ uri: article.url }}
-      // Addresses outside this list would be handed to other apps, so we refuse them ourselves.
-      originWhitelist={['*']}
+      source={{ uri: upgradeToHttps(article.url) }}
+      pauseScript={PAUSE_SCRIPT}
       onShouldStartLoadWithRequest={({ url }) => isWebUrl(url) || url.startsWith('about:')}
-      onOpenWindow={({ nativeEvent }) => openExternally(nativeEvent.targetUrl)}
-      setSupportMultipleWindows
-      allowFileAccess={false}
-      mixedContentMode="never"
-      thirdPartyCookiesEnabled={false}
-      mediaCapturePermissionGrantType="deny"
-      allowsInlineMediaPlayback
+      onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
       allowsBackForwardNavigationGestures
       decelerationRate={0.998}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={onFail}
-      onContentProcessDidTerminate={onFail}
-      onRenderProcessGone={onFail}
+      onProcessTerminated={restartCount < MAX_RESTART_COUNT ? restartWebView : onFail}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { radius, themedStyles } from '@/theme';
+import { upgradeToHttps } from '@/utils/links';
 
 interface ThumbnailProps {
   url: string | null;
@@ -14,7 +15,7 @@ export function Thumbnail({ url, size }: ThumbnailProps): ReactNode {
   if (url === null || url === brokenUrl) return null;
   return (
     <Image
-      source={url}
+      source={upgradeToHttps(url)}
       recyclingKey={url}
       accessibilityLabel=""
       onError={() => setBrokenUrl(url)}

@@ -1,69 +1,65 @@
 import Constants from 'expo-constants';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { WebView } from 'react-native-webview';
+import type { WebView } from 'react-native-webview';
+import { useHardwareBack } from '@/navigation/useHardwareBack';
 import { themedStyles } from '@/theme';
 import { openExternally } from '@/utils/links';
-import { useWhileVisible } from '@/navigation/useWhileVisible';
+import { RestrictedWebView } from '../RestrictedWebView';
 import { playerOptions, playerScriptUrl, type EmbeddedPlayerProps } from './playerSetup';
 
+/** YouTube's terms forbid background playback. */
+const PAUSE_SCRIPT = 'window.player?.pauseVideo?.(); true';
+const EXIT_FULLSCREEN_SCRIPT = 'document.exitFullscreen(); true';
+
 /** YouTube refuses a player with no Referer, and asks apps to send their id as its host. */
-function pageUrl(): string {
+function getBaseUrl(): string {
   const { ios, android } = Constants.expoConfig ?? {};
   const appId = Platform.OS === 'ios' ? ios?.bundleIdentifier : android?.package;
   return `${new URL(playerScriptUrl()).protocol}//${appId}/`.toLowerCase();
 }
 
-function playerPage(videoId: string): string {
+function buildPlayerHtml(videoId: string): string {
   return `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>html, body { height: 100%; margin: 0 } iframe { display: block }</style>
 <div></div>
 <script>
-  const report = (failure) => window.ReactNativeWebView.postMessage(failure);
+  const sendMessage = (message) => window.ReactNativeWebView.postMessage(message);
+  document.onfullscreenchange = () => sendMessage(document.fullscreenElement ? 'fullscreen' : 'inline');
   function onYouTubeIframeAPIReady() {
     const options = ${JSON.stringify(playerOptions(videoId))};
-    options.events = { onError: () => report('refused') };
+    options.events = { onError: () => sendMessage('refused') };
     window.player = new YT.Player(document.querySelector('div'), options);
   }
 </script>
-<script src="${playerScriptUrl()}" onerror="report('unreachable')"></script>`;
+<script src="${playerScriptUrl()}" onerror="sendMessage('unreachable')"></script>`;
 }
 
 export function EmbeddedPlayer({ videoId, onFailure }: EmbeddedPlayerProps): ReactNode {
   const styles = useStyles();
   const webView = useRef<WebView>(null);
-  const baseUrl = pageUrl();
-  // YouTube forbids playing in the background, which Android's WebView would go on doing.
-  useWhileVisible(
-    useCallback(
-      () => () => webView.current?.injectJavaScript('window.player?.pauseVideo?.(); true'),
-      [],
-    ),
-  );
+  const baseUrl = getBaseUrl();
+  const [isFullscreen, setIsFullscreen] = useState(false);
+  useHardwareBack(isFullscreen, () => webView.current?.injectJavaScript(EXIT_FULLSCREEN_SCRIPT));
 
   return (
-    <WebView
+    <RestrictedWebView
       ref={webView}
-      source={{ html: playerPage(videoId), baseUrl }}
-      // Anything outside this list would be handed to other apps unasked.
-      originWhitelist={['*']}
+      source={{ html: buildPlayerHtml(videoId), baseUrl }}
+      pauseScript={PAUSE_SCRIPT}
       onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
         const staysOnPage = isTopFrame === false || url === baseUrl || url === 'about:blank';
         if (!staysOnPage) openExternally(url);
         return staysOnPage;
       }}
-      onOpenWindow={({ nativeEvent }) => openExternally(nativeEvent.targetUrl)}
       onMessage={({ nativeEvent: { data } }) => {
         if (data === 'refused' || data === 'unreachable') onFailure(data);
+        else setIsFullscreen(data === 'fullscreen');
       }}
       onError={() => onFailure('unreachable')}
-      allowsInlineMediaPlayback
-      allowsFullscreenVideo
+      onProcessTerminated={() => onFailure('unreachable')}
       mediaPlaybackRequiresUserAction={false}
-      mediaCapturePermissionGrantType="deny"
-      mixedContentMode="never"
-      thirdPartyCookiesEnabled={false}
       scrollEnabled={false}
       style={styles.player}
     />

@@ -15,6 +15,7 @@ export const commonStrings = {
   offline: 'Offline',
   needsConnection: 'You’re offline. Try again when you’re connected.',
   failed: 'That didn’t work. Please try again.',
+  linkFailed: 'Couldn’t open this link.',
   justNow: 'Just now',
   minutesAgo: (count: number): string => `${count}m ago`,
   hoursAgo: (count: number): string => `${count}h ago`,
