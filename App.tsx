@@ -1,4 +1,6 @@
-import type { ComponentType, ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,6 +17,13 @@ import { ColorsContext, darkColors, lightColors } from '@/theme';
 function App(): ReactNode {
   const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
   const ready = useStoresReady();
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  // The native root view is visible during rotation and behind the keyboard.
+  useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
+
   return (
     <ColorsContext value={colors}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
@@ -33,6 +42,7 @@ function App(): ReactNode {
 
 /** Starts the app on the services that its entry point hands in. */
 export function createApp(services: AppServices): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
   provideServices(services);
   void startStores();
   return App;

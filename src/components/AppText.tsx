@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useColors, type Ink, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, typography, useColors, type Ink, type TextVariant } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,7 +17,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const color = useColors()[ink];
   return (
-    <Text {...text} style={[styles[variant], { color }, centered && styles.centered, style]} />
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...text}
+      style={[styles[variant], { color }, centered && styles.centered, style]}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useLayout } from '@/theme';
 
 const MARGIN = spacing.lg;
@@ -10,7 +11,8 @@ const SIDEBAR_WIDTHS = { phone: 0, tabletNarrow: sizes.narrowSidebar, tabletWide
 
 /** The width of a screen that fills the window beside the sidebar, known before any layout. */
 export function useScreenWidth(): number {
-  return useWindowDimensions().width - SIDEBAR_WIDTHS[useLayout()];
+  const { left, right } = useSafeAreaInsets();
+  return useWindowDimensions().width - left - right - SIDEBAR_WIDTHS[useLayout()];
 }
 
 interface CardGridProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {

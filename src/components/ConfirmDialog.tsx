@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/en/common';
 import { useConfirmStore } from '@/store/confirmStore';
 import { spacing, themedStyles } from '@/theme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Surface } from './Surface';
@@ -11,17 +13,19 @@ import { Surface } from './Surface';
 export function ConfirmDialog(): ReactNode {
   const styles = useStyles();
   const question = useConfirmStore((state) => state.open);
+  const { top, bottom } = useSafeAreaInsets();
   if (!question) return null;
-  const decline = (): void => question.answer(false);
+  const handleCancel = (): void => question.answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={question.title}
-      onRequestClose={decline}
-    >
-      <ScrollView contentContainerStyle={styles.scrim}>
+    <AppModal label={question.title} onRequestClose={handleCancel}>
+      <ScrollView
+        style={styles.scrim}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingVertical: Math.max(top, bottom) + spacing.xl },
+        ]}
+      >
         <Surface style={styles.dialog}>
           <AppText role="heading" variant="heading" centered>
             {question.title}
@@ -34,7 +38,7 @@ export function ConfirmDialog(): ReactNode {
               compact
               variant="outlined"
               label={commonStrings.cancel}
-              onPress={decline}
+              onPress={handleCancel}
               style={styles.button}
             />
             <Button
@@ -47,17 +51,17 @@ export function ConfirmDialog(): ReactNode {
           </View>
         </Surface>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: {
+  scrim: { backgroundColor: colors.scrim },
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
-    backgroundColor: colors.scrim,
+    paddingHorizontal: spacing.xl,
   },
   dialog: { width: '100%', maxWidth: 400, padding: spacing.xl, gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -43,7 +43,17 @@ export function EmptyState({
   );
 }
 
+/** An `EmptyState` outside any list. It scrolls, because it can overflow a phone in landscape. */
+export function ScrollingEmptyState(props: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   empty: {
     flexGrow: 1,
     alignItems: 'center',

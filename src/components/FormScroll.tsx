@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { sizes, spacing } from '@/theme';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 /** A centred column with the page's margins, as a list's `contentContainerStyle`. */
 export const formColumn: ViewStyle = {
@@ -18,11 +19,5 @@ interface FormScrollProps {
 
 /** A scrolling column for forms and settings. */
 export function FormScroll({ children }: FormScrollProps): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-      {children}
-    </ScrollView>
-  );
+  return <KeyboardAwareScrollView contentStyle={formColumn}>{children}</KeyboardAwareScrollView>;
 }
-
-const styles = StyleSheet.create({ column: formColumn });

@@ -25,7 +25,7 @@ export function MarkLoader({ size = 40 }: MarkLoaderProps): ReactNode {
   const breathing = useAnimatedStyle(() => ({ opacity: breath.get() }));
 
   return (
-    <View role="progressbar" aria-label={commonStrings.loading} style={styles.room}>
+    <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.room}>
       <Animated.View style={breathing}>
         <BrandMark size={size} />
       </Animated.View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones, useColors, type Tone } from '@/theme';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -14,6 +15,7 @@ interface NoticeProps {
 export function Notice({ message, tone, icon = 'information-circle' }: NoticeProps): ReactNode {
   const { ground, ink } = tones[tone];
   const backgroundColor = useColors()[ground];
+  useVoiceOverAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={20} ink={ink} />

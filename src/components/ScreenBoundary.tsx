@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { ScrollingEmptyState } from './EmptyState';
 
 interface ScreenBoundaryProps {
   navigation?: { canGoBack: () => boolean; goBack: () => void };
@@ -14,7 +14,7 @@ export function ScreenBoundary({ navigation, children }: ScreenBoundaryProps): R
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (
-        <EmptyState
+        <ScrollingEmptyState
           icon="bandage-outline"
           tone="danger"
           title={commonStrings.crashTitle}
@@ -28,7 +28,7 @@ export function ScreenBoundary({ navigation, children }: ScreenBoundaryProps): R
               onPress={() => navigation.goBack()}
             />
           )}
-        </EmptyState>
+        </ScrollingEmptyState>
       )}
     >
       {children}

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { commonStrings } from '@/i18n/en/common';
-import { radius, sizes, spacing, themedStyles, typography, useColors } from '@/theme';
+import { radius, sizes, spacing, themedStyles, typography } from '@/theme';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -16,16 +17,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.pill, focused && styles.focused]}>
       <Icon name="search" size={18} ink="muted" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

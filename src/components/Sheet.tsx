@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/en/common';
+import { rootNavigation } from '@/navigation/rootNavigation';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
+import { AppModal } from './AppModal';
+import { ModalToastLayer } from './ToastLayer';
 
 const SLIDE = { duration: 220 };
 const MAX_HEIGHT_SHARE = 0.88;
@@ -23,8 +25,11 @@ interface SheetProps {
 /** A bottom sheet over a dimmed page. It opens when it is rendered. */
 export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeWidth = width - 2 * Math.max(insets.left, insets.right);
+  const paddingBottom = insets.bottom + spacing.md;
+  const [visible, setVisible] = useState(true);
   const sheet = useRef<BottomSheet>(null);
   const afterClose = useRef<() => void>(undefined);
   const openness = useSharedValue(-1);
@@ -34,53 +39,55 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
     afterClose.current = next;
     sheet.current?.forceClose();
   }, []);
-  const handleClosed = (): void => {
-    onClosed();
-    // iOS can't present a dialog or the share sheet until this modal has gone.
-    if (afterClose.current) setTimeout(afterClose.current, 50);
+  const finishClosing = (): void => {
+    const next = afterClose.current;
     afterClose.current = undefined;
+    onClosed();
+    next?.();
   };
+  // iOS cannot present a dialog or the share sheet until this modal has reported `onDismiss`.
+  const handleSlideOut = (): void => (Platform.OS === 'ios' ? setVisible(false) : finishClosing());
+
+  // A notification or a deep link can navigate while the sheet is open.
+  useEffect(() => rootNavigation.addListener('state', onClosed), [onClosed]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
+    <AppModal
+      label={label}
+      visible={visible}
       onRequestClose={() => close()}
+      onDismiss={finishClosing}
     >
-      <GestureHandlerRootView style={styles.window}>
-        <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
-          <Pressable
-            role="button"
-            aria-label={commonStrings.close}
-            onPress={() => close()}
-            style={styles.scrim}
-          />
-        </Animated.View>
-        <View style={styles.column}>
-          <BottomSheet
-            ref={sheet}
-            enablePanDownToClose
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={openness}
-            animationConfigs={SLIDE}
-            maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
-            backgroundComponent={null}
-            handleComponent={Handle}
-            style={styles.sheet}
-            onClose={handleClosed}
-          >
-            <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
-              <Content close={close}>{children}</Content>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+      <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
+        <Pressable
+          role="button"
+          aria-label={commonStrings.close}
+          onPress={() => close()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <View style={[styles.column, { width: safeWidth }]}>
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={openness}
+          animationConfigs={SLIDE}
+          maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={styles.sheet}
+          onClose={handleSlideOut}
+        >
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+            <Content close={close}>{children}</Content>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <ModalToastLayer />
+    </AppModal>
   );
 }
 
@@ -97,9 +104,8 @@ function Handle(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  window: { flex: 1, alignItems: 'center' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  column: { flex: 1, width: '100%', maxWidth: sizes.form, pointerEvents: 'box-none' },
+  column: { flex: 1, alignSelf: 'center', maxWidth: sizes.form, pointerEvents: 'box-none' },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -11,7 +11,7 @@ const LINES = ['40%', '100%', '90%', '55%'] as const;
 export function SkeletonCards(): ReactNode {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={commonStrings.loading} style={styles.list}>
+    <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.list}>
       {CARDS.map((card) => (
         <Surface key={card} style={styles.card}>
           <View style={styles.lines}>

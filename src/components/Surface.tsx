@@ -7,6 +7,11 @@ export function cardStyle(colors: Colors): ViewStyle {
   return { backgroundColor: colors.surface, borderRadius: radius.card, boxShadow: colors.cardEdge };
 }
 
+/** Overrides `cardStyle` for the card whose article is open in a tablet's second pane. */
+export function getSelectedCardStyle(colors: Colors): ViewStyle {
+  return { backgroundColor: colors.brandTint, boxShadow: `0 0 0 1.5px ${colors.brand}` };
+}
+
 interface SurfaceProps extends ViewProps {
   /** Without padding, for rows that run edge to edge. */
   flush?: boolean;

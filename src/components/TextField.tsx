@@ -1,26 +1,26 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { radius, spacing, themedStyles, typography, useColors } from '@/theme';
+import { useState, type ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
+import { radius, spacing, themedStyles, typography } from '@/theme';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   /** Shown under the field, in place of the hint. */
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, style, ...input }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const [focused, setFocused] = useState(false);
+  useVoiceOverAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="control">{label}</AppText>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        placeholderTextColor={colors.muted}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -1,38 +1,55 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '@domain/time';
 import { dismissToast, useToastStore, type Toast } from '@/store/toastStore';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
+import { useKeyboardHeight } from '@/utils/keyboard';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const TAB_BAR_CLEARANCE = 72;
+/** Clears the tab bar or, above the keyboard, the comment composer. */
+const BOTTOM_CLEARANCE = 72;
 
-const lifetimeOf = ({ action, kind }: Toast): number =>
+const getDurationMs = ({ action, kind }: Toast): number =>
   (action || kind === 'error' ? 7 : 3) * SECOND;
 
-/** The small floating message, above the tab bar. */
+/** Shows the current toast, announces it and dismisses it after its duration. */
 export function ToastLayer(): ReactNode {
-  const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
-
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, lifetimeOf(toast));
+    const timer = setTimeout(dismissToast, getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
+  return <ToastView toast={toast} />;
+}
 
-  const act = (): void => {
+/** A native modal covers `ToastLayer`, so this repeats the toasts raised while the modal is open. */
+export function ModalToastLayer(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const [initialToast] = useState(toast);
+  return toast && toast !== initialToast ? <ToastView toast={toast} /> : null;
+}
+
+interface ToastViewProps {
+  toast: Toast | null;
+}
+
+function ToastView({ toast }: ToastViewProps): ReactNode {
+  const styles = useStyles();
+  const { left, right, bottom: bottomInset } = useSafeAreaInsets();
+  const bottom = bottomInset + useKeyboardHeight() + BOTTOM_CLEARANCE;
+
+  const runAction = (): void => {
     dismissToast();
     toast?.action?.onPress();
   };
 
   return (
-    <View role="status" style={[styles.layer, { bottom }]}>
+    <View role="status" style={[styles.layer, { left, right, bottom }]}>
       {toast && (
         <View style={styles.toast}>
           <Icon
@@ -44,7 +61,7 @@ export function ToastLayer(): ReactNode {
             {toast.message}
           </AppText>
           {toast.action && (
-            <Touchable onPress={act} style={styles.action}>
+            <Touchable onPress={runAction} style={styles.action}>
               <AppText variant="control" ink="toastAction">
                 {toast.action.label}
               </AppText>
@@ -59,8 +76,7 @@ export function ToastLayer(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   layer: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

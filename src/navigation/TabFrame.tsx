@@ -5,7 +5,7 @@ import {
   type TabNavigationState,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
@@ -17,6 +17,9 @@ import { navigationStrings, screenTitles } from '@/i18n/en/navigation';
 import { radius, sizes, spacing, themedStyles, useLayout } from '@/theme';
 import type { TabParams } from './routes';
 import { TABS } from './tabs';
+
+/** iOS maps `tab` to no accessibility trait, so VoiceOver would read it as static text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TabFrameProps {
   state: TabNavigationState<TabParams>;
@@ -34,7 +37,7 @@ export function TabFrame({ state, navigation, children }: TabFrameProps): ReactN
   const phone = layout === 'phone';
   const wide = layout === 'tabletWide';
 
-  const press = (index: number): void => {
+  const selectTab = (index: number): void => {
     const route = state.routes[index];
     if (!route) return;
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -79,9 +82,9 @@ export function TabFrame({ state, navigation, children }: TabFrameProps): ReactN
             return (
               <Touchable
                 key={tab.name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={active}
-                onPress={() => press(index)}
+                onPress={() => selectTab(index)}
                 style={[styles.tab, styles[layout], active && !phone && styles.active]}
               >
                 <Icon name={active ? tab.activeIcon : tab.icon} size={24} ink={ink} />

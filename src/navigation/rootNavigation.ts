@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 /** For navigating from outside a screen. */
 export const rootNavigation = createNavigationContainerRef();
@@ -12,6 +13,8 @@ function whenReady(go: () => void): void {
 }
 
 export function openSignIn(): void {
+  // Sign-in's KeyboardAvoidingView does not detect a keyboard that opened before it mounted.
+  Keyboard.dismiss();
   whenReady(() => rootNavigation.navigate('SignIn'));
 }
 

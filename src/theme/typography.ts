@@ -1,5 +1,8 @@
 import type { TextStyle } from 'react-native';
 
+/** WCAG's 200%, and Android's maximum. iOS reaches 357%, at which single words overflow a card. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '800', letterSpacing: -0.3 },

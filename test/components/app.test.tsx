@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Dimensions, Share } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { Dimensions, Platform, Share } from 'react-native';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
+import { rootNavigation } from '@/navigation/rootNavigation';
 import type { AppServices } from '@/platform/appServices';
 import { lanesFor } from '@/services/clusterLanes';
 import { watchDocument } from '@/services/documents';
@@ -14,6 +16,7 @@ jest.mock('firebase/auth', () => ({
   onAuthStateChanged: (_auth, report) => report(null),
   signOut: async () => {},
 }));
+jest.mock('expo-splash-screen');
 jest.mock('firebase/firestore', () => ({}));
 jest.mock('firebase/functions', () => ({}));
 jest.mock('@/services/clusterLanes');
@@ -36,6 +39,25 @@ beforeAll(async () => {
   });
   App = createApp({ firebase: {}, siteUrl: 'https://site.example' } as AppServices);
   await waitFor(() => expect(useStoresReady.getState()).toBe(true));
+});
+
+test('the splash screen stays until the stores are ready', async () => {
+  useStoresReady.setState(false);
+  render(<App />);
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+  await act(async () => useStoresReady.setState(true));
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+test('going back from any tab returns to Feed', async () => {
+  render(<App />);
+  await screen.findByText('Story 0');
+  for (const tab of ['MyFeedTab', 'MoreTab']) {
+    await act(async () => rootNavigation.navigate(tab));
+  }
+  expect(rootNavigation.getCurrentRoute().name).toBe('More');
+  await act(async () => rootNavigation.goBack());
+  expect(rootNavigation.getCurrentRoute().name).toBe('Feed');
 });
 
 test('a long press lists every source', async () => {
@@ -88,7 +110,7 @@ test('with no vendors there is no ad, no purchase and no screenshot to offer', a
   await screen.findByText('Story 8');
   expect(screen.queryByTestId('ad')).toBeNull();
 
-  await press('More', 'tab');
+  await press('More', Platform.OS === 'ios' ? 'button' : 'tab');
   expect(screen.queryByText('Remove ads')).toBeNull();
   await press('Send feedback');
   expect(await screen.findByLabelText('Your feedback')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { compareText, fold } from '@domain/text';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { FormScroll } from '@/components/FormScroll';
 import type { IconName } from '@/components/Icon';
 import { InitialsDisc } from '@/components/InitialsDisc';
@@ -20,11 +20,7 @@ interface BlockListProps {
 
 export function BlockList({ blocked, strings, emptyIcon, onUnblock }: BlockListProps): ReactNode {
   if (blocked.size === 0) {
-    return (
-      <FormScroll>
-        <EmptyState icon={emptyIcon} title={strings.empty} hint={strings.emptyHint} />
-      </FormScroll>
-    );
+    return <ScrollingEmptyState icon={emptyIcon} title={strings.empty} hint={strings.emptyHint} />;
   }
 
   const byName = [...blocked].sort(([, a], [, b]) => compareText(fold(a), fold(b)));

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { commentBody, commentFault, MAX_COMMENT_LENGTH } from '@domain/community/comments';
 import { commentStrings } from '@/i18n/en/community';
 import { postDraft } from '@/store/commentStore';
 import { setDraft, useDraft } from '@/store/draftStore';
 import { useSessionStore } from '@/store/sessionStore';
-import { sizes, spacing, themedStyles, typography, useColors } from '@/theme';
+import { sizes, spacing, themedStyles, typography } from '@/theme';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
 import { Button } from '../Button';
 
 const SHOW_LENGTH_FROM = MAX_COMMENT_LENGTH * 0.8;
@@ -20,7 +22,6 @@ interface ComposerProps {
 
 export function Composer({ clusterId }: ComposerProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const draft = useDraft(clusterId);
   const signedIn = useSessionStore(({ status }) => status === 'signedIn');
   // A slur is pointed out only on posting, since innocent words pass through one as they are typed.
@@ -29,7 +30,10 @@ export function Composer({ clusterId }: ComposerProps): ReactNode {
   const body = commentBody(draft);
   const fault = commentFault(body);
   const isShown = fault === 'tooLong' || (fault === 'slur' && body === refusedBody);
-  const post = (): void => (fault === 'slur' ? setRefusedBody(body) : void postDraft(clusterId));
+  const errorMessage = isShown ? commentStrings.faults[fault] : null;
+  useVoiceOverAnnouncement(errorMessage);
+  const postComment = (): void =>
+    fault === 'slur' ? setRefusedBody(body) : void postDraft(clusterId);
 
   return (
     <View style={styles.composer}>
@@ -42,7 +46,7 @@ export function Composer({ clusterId }: ComposerProps): ReactNode {
             ink="danger"
             style={styles.fault}
           >
-            {isShown && commentStrings.faults[fault]}
+            {errorMessage}
           </AppText>
           {body.length >= SHOW_LENGTH_FROM && (
             <AppText variant="detailStrong" ink={fault === 'tooLong' ? 'danger' : 'muted'}>
@@ -52,11 +56,10 @@ export function Composer({ clusterId }: ComposerProps): ReactNode {
         </View>
       )}
       <View style={styles.row}>
-        <TextInput
+        <AppTextInput
           multiline
           aria-label={commentStrings.field}
           placeholder={commentStrings.placeholder}
-          placeholderTextColor={colors.muted}
           value={draft}
           onChangeText={(text) => void setDraft(clusterId, text)}
           style={styles.input}
@@ -65,7 +68,7 @@ export function Composer({ clusterId }: ComposerProps): ReactNode {
           compact
           label={commentStrings.post}
           disabled={fault === 'tooLong' || (fault === 'empty' && signedIn)}
-          onPress={post}
+          onPress={postComment}
         />
       </View>
     </View>

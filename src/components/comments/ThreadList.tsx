@@ -7,6 +7,7 @@ import { commentStrings } from '@/i18n/en/community';
 import { useConnectionStore } from '@/store/connectionStore';
 import type { LiveThread } from '@/store/useThread';
 import { spacing } from '@/theme';
+import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
@@ -47,7 +48,7 @@ export function ThreadList({ thread, header, onMenu }: ThreadListProps): ReactNo
         renderItem={({ item }) => <CommentRow {...item} onMenu={onMenu} />}
         maintainVisibleContentPosition={FOLLOW_NEW_COMMENTS}
         onViewableItemsChanged={noteView}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_LIST_PROPS}
         ListHeaderComponent={
           <View style={styles.header}>
             {header}

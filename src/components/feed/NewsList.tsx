@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useAdsShown } from '@/store/purchaseStore';
+import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { AdBanner } from '../ads/AdBanner';
 import { CollapsedRow } from '../story/CollapsedRow';
 import { StoryCard } from '../story/StoryCard';
@@ -52,7 +53,7 @@ export function NewsList({ rows, listRef, ...list }: NewsListProps): ReactNode {
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_LIST_PROPS}
         maintainVisibleContentPosition={{ disabled: true }}
         {...list}
       />

@@ -36,6 +36,7 @@ export function MutedWords(): ReactNode {
         }}
         onSubmitEditing={() => void submit()}
         autoCapitalize="none"
+        autoCorrect={false}
         enterKeyHint="done"
       />
       {text !== '' && (

@@ -18,7 +18,7 @@ const BANNER_MS = 10 * SECOND;
 /** Shows the pushes that arrive while the app is open, in turn, and opens any that is tapped. */
 export function PushBanner(): ReactNode {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const { top, left, right } = useSafeAreaInsets();
   const [received, setReceived] = useState<PushMessage[]>([]);
   const [turn, setTurn] = useState(0);
   const message = received[turn];
@@ -47,7 +47,7 @@ export function PushBanner(): ReactNode {
   };
 
   return (
-    <View style={[styles.layer, { top }]}>
+    <View style={[styles.layer, { top, left, right }]}>
       <Animated.View key={message.id} role="alert" entering={FadeInUp} style={styles.banner}>
         <Touchable onPress={open} style={styles.story}>
           <IconTile
@@ -76,8 +76,7 @@ export function PushBanner(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   layer: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    padding: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

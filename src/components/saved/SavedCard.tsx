@@ -5,7 +5,7 @@ import type { SavedStory } from '@domain/library/savedStory';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Thumbnail } from '@/components/story/Thumbnail';
-import { cardStyle } from '@/components/Surface';
+import { cardStyle, getSelectedCardStyle } from '@/components/Surface';
 import { SwipeRow } from '@/components/SwipeRow';
 import { TimeAgo } from '@/components/TimeAgo';
 import { Touchable } from '@/components/Touchable';
@@ -78,7 +78,7 @@ export const SavedCard = memo(function SavedCard({ story }: SavedCardProps): Rea
 const useStyles = themedStyles((colors) => ({
   slot: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: cardStyle(colors),
-  open: { backgroundColor: colors.brandTint, boxShadow: `0 0 0 1.5px ${colors.brand}` },
+  open: getSelectedCardStyle(colors),
   story: { gap: 10, padding: spacing.lg, paddingTop: 14 },
   byline: { marginRight: sizes.target - spacing.sm },
   body: { flexDirection: 'row', gap: spacing.md },

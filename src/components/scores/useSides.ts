@@ -11,7 +11,6 @@ export interface Side {
   score: number | null;
   /** Points ahead of the other side; negative when behind. */
   margin: number;
-  ours: boolean;
 }
 
 export type Sides = [away: Side, home: Side];
@@ -21,21 +20,20 @@ export function useSides(game: Game): Sides {
   const colors = useColors();
   const team = useCatalogueStore((state) => state.catalogue?.team);
 
-  const sideOf = (side: 'away' | 'home', other: 'away' | 'home'): Side => {
+  const buildSide = (side: 'away' | 'home', other: 'away' | 'home'): Side => {
     const abbreviation = game[`${side}Team`];
     const score = game[`${side}Score`];
-    const ours = team && isSameTeam(abbreviation, team.abbreviation) ? team : undefined;
+    const ownTeam = team && isSameTeam(abbreviation, team.abbreviation) ? team : undefined;
     const listed = leagueTeam(abbreviation);
-    const spareColor =
+    const fallbackColor =
       abbreviation === UNDECIDED_TEAM ? colors.outline : discColor(abbreviation, colors);
     return {
       abbreviation,
-      name: ours?.nickname ?? game[`${side}Name`] ?? listed?.nickname ?? abbreviation,
-      color: (ours ?? listed)?.color ?? spareColor,
+      name: ownTeam?.nickname ?? game[`${side}Name`] ?? listed?.nickname ?? abbreviation,
+      color: (ownTeam ?? listed)?.color ?? fallbackColor,
       score,
       margin: (score ?? 0) - (game[`${other}Score`] ?? 0),
-      ours: ours !== undefined,
     };
   };
-  return [sideOf('away', 'home'), sideOf('home', 'away')];
+  return [buildSide('away', 'home'), buildSide('home', 'away')];
 }

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonStrings } from '@/i18n/en/common';
 import { staffStrings } from '@/i18n/en/staff';
 import type { StaffData } from '@/store/staffStore';
 import { spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
 import { FormScroll } from '../FormScroll';
-import { MarkLoader } from '../MarkLoader';
 import { Notice } from '../Notice';
 import { SectionHeading } from '../SectionHeading';
+import { StaffDataFallback } from './StaffDataFallback';
 
 interface HealthListProps<Report> extends StaffData<Report[]> {
   renderCard: (report: Report) => ReactNode;
@@ -25,17 +23,7 @@ export function HealthList<Report extends { status: string }>({
   renderCard,
   footnote,
 }: HealthListProps<Report>): ReactNode {
-  if (!reports && state !== 'failed') return <MarkLoader />;
-  if (!reports) {
-    return (
-      <EmptyState
-        icon="cloud-offline"
-        title={staffStrings.loadFailed}
-        hint={staffStrings.loadFailedHint}
-        action={{ label: commonStrings.retry, onPress: refresh }}
-      />
-    );
-  }
+  if (!reports) return <StaffDataFallback state={state} refresh={refresh} />;
 
   const active = reports.filter(({ status }) => status !== 'inactive');
   const healthy = active.filter(({ status }) => status === 'well' || status === 'running');

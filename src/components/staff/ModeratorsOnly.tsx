@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { staffStrings } from '@/i18n/en/staff';
 import { useSessionStore } from '@/store/sessionStore';
 import { useIsModerator } from '@/store/staffStore';
-import { EmptyState } from '../EmptyState';
+import { ScrollingEmptyState } from '../EmptyState';
 import { MarkLoader } from '../MarkLoader';
 
 interface ModeratorsOnlyProps {
@@ -15,7 +15,7 @@ export function ModeratorsOnly({ children }: ModeratorsOnlyProps): ReactNode {
   if (useIsModerator()) return children;
   if (unknown) return <MarkLoader />;
   return (
-    <EmptyState
+    <ScrollingEmptyState
       icon="lock-closed"
       title={staffStrings.moderatorsOnly}
       hint={staffStrings.moderatorsOnlyHint}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { OpenClusterContext } from '@/navigation/paneContexts';
 import { spacing, themedStyles } from '@/theme';
-import { cardStyle } from '../Surface';
+import { cardStyle, getSelectedCardStyle } from '../Surface';
 import { StoryFooter } from './StoryFooter';
 import { StorySummary } from './StorySummary';
 
@@ -29,5 +29,5 @@ export function StoryCard({ story, counts, above, below }: StoryCardProps): Reac
 
 const useStyles = themedStyles((colors) => ({
   card: { ...cardStyle(colors), marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  open: { backgroundColor: colors.brandTint, boxShadow: `0 0 0 1.5px ${colors.brand}` },
+  open: getSelectedCardStyle(colors),
 }));

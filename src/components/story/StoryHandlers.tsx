@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { StoryActionsSheet } from './StoryActionsSheet';
 
@@ -40,7 +41,11 @@ export function StoryHandlers({ children }: StoryHandlersProps): ReactNode {
   const [acting, setActing] = useState<Story>();
   const handlers = useMemo<Handlers>(
     () => ({
-      open: ({ cluster }) => navigation.navigate('Article', { clusterId: cluster.id }),
+      open: ({ cluster }) => {
+        // On a tablet the search input stays on screen, and would keep the keyboard open.
+        Keyboard.dismiss();
+        navigation.navigate('Article', { clusterId: cluster.id });
+      },
       openComments: ({ cluster }) => navigation.navigate('Comments', { clusterId: cluster.id }),
       showActions: setActing,
     }),

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Topic } from '@domain/news/catalogue';
 import { sizes, spacing } from '@/theme';
+import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { TopicHeading } from './TopicHeading';
 import { TopicRow } from './TopicRow';
 
@@ -45,7 +46,7 @@ export function TopicList({ topics, header, empty }: TopicListProps): ReactNode 
       ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );

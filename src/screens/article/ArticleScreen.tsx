@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OpenArticle } from '@/components/article/OpenArticle';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { MarkLoader } from '@/components/MarkLoader';
 import { Screen } from '@/components/Screen';
 import { screenTitles } from '@/i18n/en/navigation';
@@ -28,7 +28,7 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>): Re
   const waiting = online ? (
     <MarkLoader />
   ) : (
-    <EmptyState
+    <ScrollingEmptyState
       icon="cloud-offline-outline"
       title={strings.pageOffline}
       hint={strings.pageOfflineHint}
@@ -37,7 +37,11 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>): Re
   return (
     <Screen title={screenTitles.Article}>
       {story === 'missing' ? (
-        <EmptyState icon="unlink-outline" title={strings.missing} hint={strings.missingHint} />
+        <ScrollingEmptyState
+          icon="unlink-outline"
+          title={strings.missing}
+          hint={strings.missingHint}
+        />
       ) : (
         waiting
       )}

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 import { NameStep } from '@/components/account/NameStep';
@@ -21,13 +23,15 @@ export function SignInScreen(): ReactNode {
   useEffect(() => leaveSignIn, []);
 
   return (
-    <Screen modal title={screenTitles.SignIn}>
-      {status === 'signedOut' ? (
-        <FormScroll>{needsName ? <NameStep /> : <AddressSteps />}</FormScroll>
-      ) : (
-        <MarkLoader />
-      )}
-    </Screen>
+    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.fill}>
+      <Screen modal title={screenTitles.SignIn}>
+        {status === 'signedOut' ? (
+          <FormScroll>{needsName ? <NameStep /> : <AddressSteps />}</FormScroll>
+        ) : (
+          <MarkLoader />
+        )}
+      </Screen>
+    </SafeAreaView>
   );
 }
 
@@ -39,3 +43,5 @@ function AddressSteps(): ReactNode {
     <EmailStep initialEmail={email} onSent={(to) => setAddress({ email: to, sent: true })} />
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { BlockList } from '@/components/blocks/BlockList';
-import { EmptyState } from '@/components/EmptyState';
-import { FormScroll } from '@/components/FormScroll';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { blockStrings } from '@/i18n/en/library';
 import { screenTitles } from '@/i18n/en/navigation';
@@ -15,14 +14,12 @@ export function BlockedUsersScreen(): ReactNode {
   return (
     <Screen title={screenTitles.BlockedUsers}>
       {signedOut ? (
-        <FormScroll>
-          <EmptyState
-            icon="person-circle-outline"
-            title={blockStrings.signInTitle}
-            hint={blockStrings.signInHint}
-            action={{ label: blockStrings.signIn, onPress: signIn }}
-          />
-        </FormScroll>
+        <ScrollingEmptyState
+          icon="person-circle-outline"
+          title={blockStrings.signInTitle}
+          hint={blockStrings.signInHint}
+          action={{ label: blockStrings.signIn, onPress: signIn }}
+        />
       ) : (
         <BlockList
           blocked={users}

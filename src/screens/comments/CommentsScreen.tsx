@@ -8,7 +8,7 @@ import { Composer } from '@/components/comments/Composer';
 import { PausedNotice } from '@/components/comments/PausedNotice';
 import { ThreadHeadline } from '@/components/comments/ThreadHeadline';
 import { ThreadList } from '@/components/comments/ThreadList';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { Hairline } from '@/components/Hairline';
 import { Screen } from '@/components/Screen';
 import { commentStrings } from '@/i18n/en/community';
@@ -34,7 +34,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactNode {
   return (
     <Screen title={screenTitles.Comments} subtitle={subtitle}>
       {missing ? (
-        <EmptyState
+        <ScrollingEmptyState
           icon="newspaper-outline"
           title={commentStrings.missingTitle}
           hint={commentStrings.missingHint}

@@ -12,6 +12,7 @@ import { screenTitles } from '@/i18n/en/navigation';
 import { useCatalogueStore } from '@/store/catalogueStore';
 import { useTopicsInTheNews } from '@/store/useOfferedTopics';
 import { spacing } from '@/theme';
+import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { useSettled } from '@/utils/useSettled';
 
 /** Each search costs reads, so it waits for a pause in typing. */
@@ -34,7 +35,7 @@ export function SearchScreen(): ReactNode {
       {words.length > 0 ? (
         <SearchResults text={text} words={words} topics={findTopics(text).slice(0, TOPICS_SHOWN)} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView {...KEYBOARD_LIST_PROPS}>
           <EmptyState icon="search" title={strings.searchPrompt} hint={strings.searchPromptHint}>
             <TopicLinks centered topics={inTheNews} />
           </EmptyState>

@@ -63,6 +63,7 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
+          autoCorrect={false}
           onChangeText={(next) => editFeedback({ contact: next })}
         />
         {screenshotId !== null && <Screenshot id={screenshotId} />}

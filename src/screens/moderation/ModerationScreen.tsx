@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { FormScroll } from '@/components/FormScroll';
 import { MarkLoader } from '@/components/MarkLoader';
 import { QueueCard } from '@/components/moderation/QueueCard';
@@ -29,7 +29,7 @@ function QueueList(): ReactNode {
   if (queue === 'failed') {
     const action = { label: commonStrings.retry, onPress: retry };
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon="alert-circle-outline"
         tone="danger"
         title={moderationStrings.failedTitle}
@@ -40,7 +40,7 @@ function QueueList(): ReactNode {
   if (queue === 'loading' && online) return <MarkLoader />;
   if (queue === 'loading') {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon="cloud-offline-outline"
         tone="warning"
         title={moderationStrings.offlineTitle}
@@ -50,7 +50,7 @@ function QueueList(): ReactNode {
   }
   if (queue.entries.length === 0) {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon="shield-checkmark-outline"
         tone="success"
         title={moderationStrings.emptyTitle}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { AccountActions } from '@/components/account/AccountActions';
 import { AccountCard } from '@/components/account/AccountCard';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
+import { KeyboardAwareScrollView } from '@/components/KeyboardAwareScrollView';
 import { ListRow } from '@/components/ListRow';
 import { Masthead } from '@/components/Masthead';
 import { MastheadScreen } from '@/components/MastheadScreen';
@@ -53,49 +54,52 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
 
   return (
     <MastheadScreen>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <Masthead title={screenTitles.More} subtitle={strings.tagline}>
-          <AccountCard />
-        </Masthead>
-        <View style={styles.groups}>
-          <RowGroup title={strings.yourNews}>
-            {screenRow('Saved', 'bookmark', { count: saved })}
-            {screenRow('Topics', 'star', { count: follows })}
-            {screenRow('Notifications', 'notifications')}
-          </RowGroup>
-          <RowGroup title={strings.hidden}>
-            {screenRow('Muted', 'volume-mute', { count: mutes })}
-            {screenRow('BlockedSources', 'ban', { count: blocks.sourceIds.size })}
-            {screenRow('BlockedUsers', 'person-remove', { count: blocks.users.size })}
-          </RowGroup>
-          {moderator && (
-            <RowGroup title={strings.staff}>
-              {screenRow('Moderation', 'shield-checkmark', { tone: 'success' })}
-              {screenRow('SourceHealth', 'pulse', { tone: 'success' })}
-              {screenRow('Jobs', 'time', { tone: 'success' })}
-              {screenRow('FeedbackInbox', 'file-tray', { tone: 'success' })}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAwareScrollView>
+          <Masthead title={screenTitles.More} subtitle={strings.tagline}>
+            <AccountCard />
+          </Masthead>
+          <View style={styles.groups}>
+            <RowGroup title={strings.yourNews}>
+              {screenRow('Saved', 'bookmark', { count: saved })}
+              {screenRow('Topics', 'star', { count: follows })}
+              {screenRow('Notifications', 'notifications')}
             </RowGroup>
-          )}
-          <RowGroup title={strings.support}>
-            {sellsAdRemoval() && screenRow('RemoveAds', 'sparkles')}
-            {screenRow('Feedback', 'chatbox-ellipses')}
-          </RowGroup>
-          <RowGroup title={strings.about}>
-            {pageRow('terms', 'people')}
-            {pageRow('privacy', 'lock-closed')}
-            {pageRow('contact', 'mail')}
-            {pageRow('delete-account', 'document-text')}
-          </RowGroup>
-          <AccountActions />
-          <AppText variant="detail" ink="muted" centered>
-            {strings.version(appVersion)}
-          </AppText>
-        </View>
-      </ScrollView>
+            <RowGroup title={strings.hidden}>
+              {screenRow('Muted', 'volume-mute', { count: mutes })}
+              {screenRow('BlockedSources', 'ban', { count: blocks.sourceIds.size })}
+              {screenRow('BlockedUsers', 'person-remove', { count: blocks.users.size })}
+            </RowGroup>
+            {moderator && (
+              <RowGroup title={strings.staff}>
+                {screenRow('Moderation', 'shield-checkmark', { tone: 'success' })}
+                {screenRow('SourceHealth', 'pulse', { tone: 'success' })}
+                {screenRow('Jobs', 'time', { tone: 'success' })}
+                {screenRow('FeedbackInbox', 'file-tray', { tone: 'success' })}
+              </RowGroup>
+            )}
+            <RowGroup title={strings.support}>
+              {sellsAdRemoval() && screenRow('RemoveAds', 'sparkles')}
+              {screenRow('Feedback', 'chatbox-ellipses')}
+            </RowGroup>
+            <RowGroup title={strings.about}>
+              {pageRow('terms', 'people')}
+              {pageRow('privacy', 'lock-closed')}
+              {pageRow('contact', 'mail')}
+              {pageRow('delete-account', 'document-text')}
+            </RowGroup>
+            <AccountActions />
+            <AppText variant="detail" ink="muted" centered>
+              {strings.version(appVersion)}
+            </AppText>
+          </View>
+        </KeyboardAwareScrollView>
+      </KeyboardAvoidingView>
     </MastheadScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   groups: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });

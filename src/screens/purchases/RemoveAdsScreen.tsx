@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, ScrollingEmptyState } from '@/components/EmptyState';
 import { FormScroll } from '@/components/FormScroll';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
@@ -38,7 +38,7 @@ export function RemoveAdsScreen(): ReactNode {
       {sellsAdRemoval() ? (
         <Offer />
       ) : (
-        <EmptyState icon="sparkles-outline" title={strings.unavailable} />
+        <ScrollingEmptyState icon="sparkles-outline" title={strings.unavailable} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { reportSources } from '@domain/staff/sourceReports';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { HealthList } from '@/components/staff/HealthList';
 import { ModeratorsOnly } from '@/components/staff/ModeratorsOnly';
@@ -18,7 +18,11 @@ function Sources(): ReactNode {
 
   if (catalogue === null || catalogue?.sources.length === 0) {
     return (
-      <EmptyState icon="pulse" title={staffStrings.noSources} hint={staffStrings.noSourcesHint} />
+      <ScrollingEmptyState
+        icon="pulse"
+        title={staffStrings.noSources}
+        hint={staffStrings.noSourcesHint}
+      />
     );
   }
   return (

@@ -4,7 +4,7 @@ import type { Video } from '@domain/videos/video';
 import { watchUrl } from '@domain/videos/youTubeLinks';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { ScrollingEmptyState } from '@/components/EmptyState';
 import { MarkLoader } from '@/components/MarkLoader';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -71,7 +71,7 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
     <Screen title={screenTitles.VideoPlayer}>
       {found === undefined && <MarkLoader />}
       {found === 'failed' && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="videocam-off-outline"
           tone="warning"
           title={strings.unavailable}
@@ -79,7 +79,7 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
         />
       )}
       {found === 'gone' && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="videocam-off-outline"
           title={strings.goneTitle}
           action={{ label: strings.allVideos, onPress: () => navigation.popTo('Videos') }}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { PullToRefresh } from '@/components/feed/PullToRefresh';
 import { MarkLoader } from '@/components/MarkLoader';
 import { Masthead } from '@/components/Masthead';
 import { MastheadScreen } from '@/components/MastheadScreen';
@@ -62,12 +63,12 @@ export function VideosScreen({ navigation }: ScreenProps<'Videos'>): ReactNode {
   const team = useCatalogueStore((state) => state.catalogue?.team);
   const state = useVideosStore();
   const { videos, paging } = state;
-  const [pulled, setPulled] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
   const listed = videos.length > 0;
 
-  const pull = (): void => {
-    setPulled(true);
-    void checkVideos().then(() => setPulled(false));
+  const refreshVideos = (): void => {
+    setRefreshing(true);
+    void checkVideos().then(() => setRefreshing(false));
   };
 
   return (
@@ -75,8 +76,7 @@ export function VideosScreen({ navigation }: ScreenProps<'Videos'>): ReactNode {
       <VideoGrid
         data={videos}
         onPlay={(videoId) => navigation.navigate('VideoPlayer', { videoId })}
-        refreshing={pulled}
-        onRefresh={pull}
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refreshVideos} />}
         onEndReached={loadMoreVideos}
         onEndReachedThreshold={0.5}
         ListHeaderComponent={
