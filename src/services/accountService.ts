@@ -11,9 +11,12 @@ import { storedValue } from './storage/storedValue';
 const LISTEN_AGAIN_MS = 10 * SECOND;
 
 /** A newcomer has proved their address and has yet to choose a name. */
-export type Account = User | 'newcomer' | 'none';
+export type Account = User | 'newcomer' | 'unauthenticated' | 'deleted';
 
-/** Who was signed in when the app last ran: null after a sign-out, and unset on a new install. */
+/** `expired`: Firebase Auth dropped the user, as after a revoked token or lost credentials. */
+export type SessionEndReason = 'requested' | 'expired' | 'deleted';
+
+/** The last signed-in user: null after a sign-out, and unset on a new install or after expiry. */
 export const storedUser = storedValue({
   name: 'session',
   schema: v.nullable(UserSchema),
@@ -55,18 +58,14 @@ export function dropCredentials(): Promise<void> {
   return signOut(appServices().firebase.auth);
 }
 
-/** Follows whoever is signed in, and their user document as the server has it. */
-export function watchAccount(onAccount: (account: Account) => void): () => void {
-  let stopUser: (() => void) | undefined;
-  const stopAuth = onAuthStateChanged(appServices().firebase.auth, (credentials) => {
-    stopUser?.();
-    if (credentials) stopUser = watchUser(credentials.uid, onAccount);
-    else onAccount('none');
+/** Subscribes to the Firebase Auth user and to the server's version of their user document. */
+export function watchAccount(onAccount: (account: Account) => void): void {
+  let unsubscribeFromUser: (() => void) | undefined;
+  onAuthStateChanged(appServices().firebase.auth, (credentials) => {
+    unsubscribeFromUser?.();
+    if (credentials) unsubscribeFromUser = watchUser(credentials.uid, onAccount);
+    else onAccount('unauthenticated');
   });
-  return () => {
-    stopAuth();
-    stopUser?.();
-  };
 }
 
 // Only the server's word that the document is gone ends a session, never a failure to read it.
@@ -75,7 +74,7 @@ function watchUser(uid: string, onAccount: (account: Account) => void): () => vo
     doc(appServices().firebase.db, 'users', uid),
     { includeMetadataChanges: true },
     (snapshot) => {
-      const account = !snapshot.metadata.fromCache && accountOf(snapshot);
+      const account = !snapshot.metadata.fromCache && parseAccount(snapshot);
       if (account) onAccount(account);
     },
     () => {
@@ -86,9 +85,9 @@ function watchUser(uid: string, onAccount: (account: Account) => void): () => vo
   return () => stop();
 }
 
-function accountOf(snapshot: DocumentSnapshot): Account | null {
+function parseAccount(snapshot: DocumentSnapshot): Account | null {
   const data = snapshot.data();
-  if (!data) return 'none';
+  if (!data) return 'deleted';
   if (!data.displayName) return 'newcomer';
   const suspendedUntil = data.suspendedUntil?.toDate().toISOString() ?? null;
   const user = v.safeParse(UserSchema, { ...data, id: snapshot.id, suspendedUntil });

@@ -8,7 +8,9 @@ import { callFunction } from './callFunction';
 import { reachBackend } from './connection';
 import { parseDocuments } from './documents';
 import { installSecret } from './installSecret';
+import { storedCollection } from './storage/storedCollection';
 import { storedValue } from './storage/storedValue';
+import { UNSENT_DATA_NAMES } from './storage/unsentData';
 
 const INBOX_SIZE = 100;
 
@@ -19,8 +21,15 @@ const DraftSchema = v.object({
 });
 export type FeedbackDraft = v.InferOutput<typeof DraftSchema>;
 
-export const storedFeedbackDraft = storedValue({
+export const storedSignedOutDraft = storedValue({
   name: 'feedbackDraft',
+  schema: DraftSchema,
+  kind: 'personal',
+});
+
+/** Keyed by uid, so that only its author can read the draft of an expired session. */
+export const storedAccountDrafts = storedCollection({
+  name: UNSENT_DATA_NAMES.feedbackDrafts,
   schema: DraftSchema,
   kind: 'personal',
 });

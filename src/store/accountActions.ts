@@ -41,8 +41,8 @@ async function saveName(typed: string, save: (name: string) => Promise<void>): O
 
 export async function deleteAccount(): Outcome {
   const failure = await failureOf(requestDeletion());
-  // If only the reply was lost, the session has already seen the account go.
-  if (failure && useSessionStore.getState().user) return failure;
-  await signOut();
+  // If only the response was lost, the user listener has already reported the deletion.
+  if (failure && useSessionStore.getState().endReason !== 'deleted') return failure;
+  await signOut('deleted');
   return null;
 }

@@ -10,7 +10,7 @@ import type { OutboxKind } from '@/services/outbox/Outbox';
 import { randomId } from '@/services/randomId';
 import { blockUser } from './blockStore';
 import { askToConfirm } from './confirmStore';
-import { draftOf, handOverDraft, returnToDraft } from './draftStore';
+import { appendToDraft, getDraft, submitDraft } from './draftStore';
 import { outbox } from './outboxStore';
 import { requirePoster } from './posting';
 import { useSessionStore } from './sessionStore';
@@ -64,17 +64,17 @@ export const commentKind: OutboxKind<QueuedComment> = {
   },
   onRefused({ clusterId, body }, reason) {
     showError(commentStrings.refused(reason));
-    return returnToDraft(clusterId, body);
+    return appendToDraft(clusterId, body);
   },
 };
 
 /** Queues the story's draft as a comment, after sign-in if need be. */
 export async function postDraft(clusterId: string): Promise<void> {
   if (!(await requirePoster(commentStrings.signInToPost))) return;
-  const body = commentBody(draftOf(clusterId));
+  const body = commentBody(getDraft(clusterId));
   if (commentFault(body)) return;
   const queued = { id: randomId(), clusterId, body, createdAt: new Date().toISOString() };
-  await handOverDraft(clusterId, () => outbox.enqueue(commentKind, queued));
+  await submitDraft(clusterId, () => outbox.enqueue(commentKind, queued));
 }
 
 export async function deleteComment({ id }: Comment): Promise<void> {

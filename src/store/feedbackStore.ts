@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { FeedbackFormSchema, type Feedback } from '@domain/feedback';
 import { feedbackStrings as strings } from '@/i18n/en/feedback';
 import { appServices } from '@/platform/appServices';
@@ -7,12 +8,14 @@ import { errorCode } from '@/services/connection';
 import {
   fetchFeedback,
   pickScreenshot,
-  storedFeedbackDraft,
+  storedAccountDrafts,
+  storedSignedOutDraft,
   submitFeedback,
   type FeedbackDraft,
 } from '@/services/feedback';
 import { appVersion } from '@/utils/appVersion';
-import { beforeSignOut } from './sessionStore';
+import { afterSignIn, afterSignOut } from './sessionEvents';
+import { useSessionStore } from './sessionStore';
 import { useStaffData, type StaffData } from './staffStore';
 import { showError } from './toastStore';
 
@@ -24,13 +27,35 @@ const BLANK: FeedbackDraft = { text: '', contact: '', screenshotId: null };
 export const useFeedbackStore = create<FeedbackDraft>(() => BLANK);
 
 export async function startFeedback(): Promise<void> {
-  beforeSignOut(() => useFeedbackStore.setState(BLANK));
-  useFeedbackStore.setState((await storedFeedbackDraft.read()) ?? BLANK);
+  useFeedbackStore.setState((await storedSignedOutDraft.read()) ?? BLANK);
+  afterSignOut((endReason) => {
+    if (endReason !== 'expired') deleteScreenshotFile();
+    useFeedbackStore.setState(BLANK);
+  });
+  afterSignIn((uid) => void loadAccountDraft(uid));
+}
+
+/** Restores the draft of `uid`, and moves anything typed while signed out into it. */
+async function loadAccountDraft(uid: string): Promise<void> {
+  const accountDraft = (await storedAccountDrafts.read(uid)) ?? BLANK;
+  if (useSessionStore.getState().user?.id !== uid) return;
+  const signedOutDraft = useFeedbackStore.getState();
+  const draft = {
+    text: [accountDraft.text, signedOutDraft.text].filter(Boolean).join('\n\n'),
+    contact: signedOutDraft.contact || accountDraft.contact,
+    screenshotId: signedOutDraft.screenshotId ?? accountDraft.screenshotId,
+  };
+  useFeedbackStore.setState(draft);
+  if (shallow(signedOutDraft, BLANK)) return;
+  if (await storedAccountDrafts.write([[uid, draft]])) await storedSignedOutDraft.remove();
 }
 
 export function editFeedback(change: Partial<FeedbackDraft>): void {
   useFeedbackStore.setState(change);
-  void storedFeedbackDraft.write(useFeedbackStore.getState());
+  const draft = useFeedbackStore.getState();
+  const { user } = useSessionStore.getState();
+  if (user) void storedAccountDrafts.write([[user.id, draft]]);
+  else void storedSignedOutDraft.write(draft);
 }
 
 export function canAttachScreenshot(): boolean {
@@ -46,13 +71,15 @@ export async function attachScreenshot(): Promise<void> {
   }
 }
 
-export function detachScreenshot(): void {
+function deleteScreenshotFile(): void {
+  const { media } = appServices();
   const { screenshotId } = useFeedbackStore.getState();
+  if (screenshotId) media?.remove(screenshotId).catch(() => undefined);
+}
+
+export function detachScreenshot(): void {
+  deleteScreenshotFile();
   editFeedback({ screenshotId: null });
-  if (screenshotId)
-    appServices()
-      .media?.remove(screenshotId)
-      .catch(() => undefined);
 }
 
 export async function sendFeedback(): Promise<FeedbackResult> {

@@ -11,19 +11,19 @@ import { showError } from './toastStore';
 /** Unless a screen asks sooner, saved stories are read once the Feed has had time to draw. */
 const SAVED_STORIES_DELAY = 2 * SECOND;
 
-function followSession(): void {
-  const { status, user } = useSessionStore.getState();
+function syncLibrarySession(): void {
+  const { status, user, endReason } = useSessionStore.getState();
   if (status === 'loading') return;
-  library.setSession(user?.id ?? null, useConnectionStore.getState().online);
+  library.setSession(user?.id ?? null, useConnectionStore.getState().online, endReason);
 }
 
 /** Resolves once follows, blocks and mutes are read from the device. It needs no network. */
 export async function startLibrary(): Promise<void> {
   deviceStorage.onFailure = (failure) => showError(libraryStrings.storageFailed[failure]);
   await library.open(OUTBOX_KINDS);
-  useSessionStore.subscribe(followSession);
-  useConnectionStore.subscribe(followSession);
-  followSession();
+  useSessionStore.subscribe(syncLibrarySession);
+  useConnectionStore.subscribe(syncLibrarySession);
+  syncLibrarySession();
   startThumbnails();
   setTimeout(() => void library.savedStories.load(), SAVED_STORIES_DELAY);
 }

@@ -1,23 +1,27 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { User } from '@domain/accounts/user';
-import { SECOND } from '@domain/time';
+import { accountStrings } from '@/i18n/en/accounts';
 import { openSignIn } from '@/navigation/rootNavigation';
-import { dropCredentials, storedUser, watchAccount, type Account } from '@/services/accountService';
-
-/** Signing out must work without a connection, so it waits no longer than this for its tasks. */
-const SIGN_OUT_TASKS_MS = 4 * SECOND;
+import {
+  dropCredentials,
+  storedUser,
+  watchAccount,
+  type Account,
+  type SessionEndReason,
+} from '@/services/accountService';
+import { showToast } from './toastStore';
 
 interface SessionState {
   /** A newcomer counts as signed out until they have chosen a name. */
   status: 'loading' | 'signedOut' | 'signedIn';
   user: User | null;
   needsName: boolean;
+  /** Why the last session ended. Undefined while a user is signed in. */
+  endReason?: SessionEndReason;
   /** The action that is waiting for the Sign-in screen to close. */
   waiting: { reason: string; resume: (signedIn: boolean) => void } | null;
 }
-
-type SignOutTask = () => Promise<void> | void;
 
 export const useSessionStore = create<SessionState>(() => ({
   status: 'loading',
@@ -26,38 +30,56 @@ export const useSessionStore = create<SessionState>(() => ({
   waiting: null,
 }));
 
-const signOutTasks = new Set<SignOutTask>();
-let signingOut = false;
+let isDroppingCredentials = false;
 
 /**
- * Starts from the device's copy of the user, since on a bad connection Firebase takes up to a
- * minute to say who is signed in, and then follows the server.
+ * Resolves once the stored user is restored, and then subscribes to the account. On a slow
+ * connection Firebase Auth takes up to a minute to report its user, so startup does not await it.
  */
-export function startSession(): () => void {
-  const watching = storedUser.read().then((user) => {
-    if (user) useSessionStore.setState({ status: 'signedIn', user });
-    // The app may have been closed before its last sign-out reached Firebase.
-    else if (user === null) void signOut();
-    return watchAccount(follow);
-  });
-  return () => void watching.then((stop) => stop());
+export async function startSession(): Promise<void> {
+  const user = await storedUser.read();
+  if (user) useSessionStore.setState({ status: 'signedIn', user });
+  // The process may have been killed before its last sign-out reached Firebase Auth.
+  else if (user === null) await signOut();
+  watchAccount(handleAccountChange);
 }
 
-function follow(account: Account): void {
-  if (signingOut) return;
-  if (account === 'none') void signOut();
-  else show(account);
+function handleAccountChange(account: Account): void {
+  if (isDroppingCredentials) return;
+  if (account === 'unauthenticated') expireSession();
+  else if (account === 'deleted') void signOut('deleted');
+  else if (account === 'newcomer') setSignedOut({ needsName: true });
+  else setSignedIn(account);
 }
 
-function show(account: Account): void {
-  const user = typeof account === 'string' ? null : account;
-  if (user && shallow(user, useSessionStore.getState().user)) return;
-  // A stale copy would sign the wrong fan in or out at the next start.
-  void storedUser.write(user).then((written) => written || storedUser.remove());
-  useSessionStore.setState({
-    status: user ? 'signedIn' : 'signedOut',
-    user,
-    needsName: account === 'newcomer',
+function persistUser(user: User | null): void {
+  // A stale record would restore the wrong session at the next launch.
+  void storedUser.write(user).then((isWritten) => isWritten || storedUser.remove());
+}
+
+function setSignedIn(user: User): void {
+  if (shallow(user, useSessionStore.getState().user)) return;
+  persistUser(user);
+  useSessionStore.setState({ status: 'signedIn', user, needsName: false, endReason: undefined });
+}
+
+function setSignedOut(details: Partial<Pick<SessionState, 'needsName' | 'endReason'>>): void {
+  const hasExpired = details.endReason === 'expired' && useSessionStore.getState().user !== null;
+  // If the process is killed here, a stored null would make the next launch discard unsent data.
+  if (hasExpired) void storedUser.remove();
+  else persistUser(null);
+  useSessionStore.setState({ status: 'signedOut', user: null, needsName: false, ...details });
+}
+
+/** Handles Firebase Auth having no user although no sign-out was requested. */
+function expireSession(): void {
+  const { status, needsName } = useSessionStore.getState();
+  if (status === 'signedOut' && !needsName) return;
+  setSignedOut({ endReason: 'expired' });
+  if (status !== 'signedIn') return;
+  showToast(accountStrings.sessionExpired, {
+    kind: 'error',
+    action: { label: accountStrings.signIn, onPress: openSignIn },
   });
 }
 
@@ -84,30 +106,12 @@ export function leaveSignIn(): void {
   waiting?.resume(user !== null);
 }
 
-/**
- * Runs `task` as each session ends: with the account still in hand if the fan chose to sign out,
- * and without it if it was deleted. A task that fails or hangs does not stop the sign-out.
- */
-export function beforeSignOut(task: SignOutTask): () => void {
-  signOutTasks.add(task);
-  return () => signOutTasks.delete(task);
-}
-
-export async function signOut(): Promise<void> {
-  if (signingOut) return;
-  signingOut = true;
-  if (useSessionStore.getState().user) await runSignOutTasks();
-  const finish = (): void => void (signingOut = false);
-  dropCredentials().then(finish, finish);
-  show('none');
-}
-
-function runSignOutTasks(): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, SIGN_OUT_TASKS_MS);
-    void Promise.allSettled([...signOutTasks].map(async (task) => task())).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+/** Ends the session and discards its data. It does not await Firebase Auth, so it works offline. */
+export async function signOut(
+  endReason: Exclude<SessionEndReason, 'expired'> = 'requested',
+): Promise<void> {
+  isDroppingCredentials = true;
+  const resumeAccountUpdates = (): void => void (isDroppingCredentials = false);
+  dropCredentials().then(resumeAccountUpdates, resumeAccountUpdates);
+  setSignedOut({ endReason });
 }

@@ -15,20 +15,20 @@ import { startVisit } from './visitStore';
 /** True once the device's own data has been read, so the first cards already honour its blocks. */
 export const useStoresReady = create<boolean>(() => false);
 
+/**
+ * The library wipes personal storage when the session changes, and at launch completes a wipe that
+ * was interrupted. The other personal stores must therefore read and subscribe after it.
+ */
+async function startPersonalStores(): Promise<void> {
+  await startSession();
+  await startLibrary();
+  await Promise.all([startDrafts(), startTags(), startVisit(), startFeedback()]);
+}
+
 export async function startStores(): Promise<void> {
   startConnection();
   startCatalogue();
-  startSession();
-  void startDrafts();
-  void startTags();
-  await Promise.all([
-    startLibrary(),
-    startNews(),
-    startFeedView(),
-    startVisit(),
-    startPurchases(),
-    startFeedback(),
-  ]);
+  await Promise.all([startPersonalStores(), startNews(), startFeedView(), startPurchases()]);
   useStoresReady.setState(true);
   await startNotifications();
 }

@@ -8,11 +8,11 @@ import { tagStrings } from '@/i18n/en/community';
 import { fetchOwnTag, sendTag, watchOwnTag, whenCounted } from '@/services/community/tags';
 import { payloadsOf, type OutboxKind } from '@/services/outbox/Outbox';
 import { storedValue } from '@/services/storage/storedValue';
-import { afterSignOut } from './afterSignOut';
 import { rememberClusters, useClusterStore } from './clusterStore';
 import { useConnectionStore } from './connectionStore';
 import { outbox, usePending } from './outboxStore';
 import { requirePoster } from './posting';
+import { afterSignOut } from './sessionEvents';
 import { useSessionStore } from './sessionStore';
 import { showError } from './toastStore';
 
@@ -107,17 +107,19 @@ export function useLiveOwnTag(clusterId: string): void {
   }, [clusterId, uid]);
 }
 
-/** A fan who has only just signed in may have tagged the story before. */
-async function learnOwnTag(clusterId: string, uid: string): Promise<void> {
+/** Fetches the tag that `uid` has on `clusterId`, unless it is cached or the app is offline. */
+async function loadOwnTag(clusterId: string, uid: string): Promise<void> {
   if (useTagStore.getState().own.has(clusterId) || !useConnectionStore.getState().online) return;
-  rememberOwn(clusterId, await fetchOwnTag(clusterId, uid).catch(() => null));
+  const type = await fetchOwnTag(clusterId, uid).catch(() => null);
+  if (isSignedInAs(uid)) rememberOwn(clusterId, type);
 }
 
 /** Sets the fan's tag on a story, or removes it with null, after sign-in if need be. */
 export async function tagStory(tapped: Cluster, type: TagType | null): Promise<void> {
   const user = await requirePoster(tagStrings.signInToTag);
   if (!user) return;
-  await learnOwnTag(tapped.id, user.id);
+  await loadOwnTag(tapped.id, user.id);
+  if (!isSignedInAs(user.id)) return;
 
   const cluster = useClusterStore.getState().clusters.get(tapped.id) ?? tapped;
   const queued = payloadsOf(outbox.state.getState().items, tagKind);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { MINUTE } from '@domain/time';
 import { onForeground } from '@/services/foreground';
 import { storedNewestShown, storedReadIds } from '@/services/readerStorage';
-import { beforeSignOut } from './sessionStore';
+import { afterSignOut } from './sessionEvents';
 
 const READ_STORIES_KEPT = 2000;
 /** Coming back after this long is a new visit. */
@@ -22,7 +22,7 @@ const NO_HISTORY = { readIds: new Set<string>(), lastVisitNewest: null, newestSh
 export const useVisitStore = create<VisitState>(() => ({ visit: 0, ...NO_HISTORY }));
 
 export async function startVisit(): Promise<void> {
-  beforeSignOut(() => useVisitStore.setState(NO_HISTORY));
+  afterSignOut(() => useVisitStore.setState(NO_HISTORY));
   onForeground((awayMs) => {
     if (awayMs < VISIT_GAP_MS) return;
     useVisitStore.setState(({ visit, newestShown }) => ({

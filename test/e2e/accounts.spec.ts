@@ -81,6 +81,34 @@ test('signing out on a dead connection warns of unsent changes and leaves nothin
   await expect.poll(() => everythingStored(page)).not.toMatch(traces);
 });
 
+test('lost credentials sign the fan out, and the unsent change is sent after the next sign-in', async ({
+  page,
+  outlets: _team,
+}) => {
+  const fan = await createFan();
+  await signIn(page, fan);
+  await page.goto('/more/topics');
+  const followSwitch = page.getByRole('switch', { name: 'Follow Injuries' });
+  await followSwitch.waitFor();
+  await goOffline(page);
+  await followSwitch.click();
+
+  await page.evaluate(() => {
+    const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
+    authKeys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.reload();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await expect(followSwitch).not.toBeChecked();
+
+  await page.getByRole('status').getByRole('button', { name: 'Sign in' }).click();
+  await goOnline(page);
+  await completeSignIn(page, fan);
+  await expect(followSwitch).toBeChecked();
+  const followDocument = wiredDb().doc(`users/${fan.uid}/follows/injuries`);
+  await expect.poll(async () => (await followDocument.get()).get('removed')).toBe(false);
+});
+
 test('a suspension shows at once, and outlasts a deletion that signs every device out', async ({
   page,
   newDevice,

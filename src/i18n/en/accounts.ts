@@ -51,6 +51,7 @@ export const accountStrings = {
     `${counted(count, 'change hasn’t', 'changes haven’t')} been sent yet and will be lost. Go online first to keep everything.`,
   signOutAnyway: 'Sign out anyway',
   signedOut: 'Signed out',
+  sessionExpired: 'You’ve been signed out. Sign in again to keep anything you hadn’t sent.',
 
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',

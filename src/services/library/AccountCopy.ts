@@ -65,6 +65,7 @@ export class AccountCopy<T> {
         this.entries = entries;
         // Entries are never deleted, so fewer than before means damage, which a full read repairs.
         if (progress && entries.size >= progress.count) this.cursor = progress.cursor;
+        this.onChange(entries.keys());
       },
     );
     return this.loading;

@@ -3,12 +3,19 @@ import type { Follow, SourceBlock, UserBlock } from '@domain/library/entries';
 import type { Mute } from '@domain/library/mutes';
 import type { SavedStory } from '@domain/library/savedStory';
 import { FOLLOWS, MUTES, SAVED_STORIES, SOURCE_BLOCKS, USER_BLOCKS } from '@domain/library/shelves';
+import type { SessionEndReason } from '../accountService';
 import type { Outbox, OutboxKind } from '../outbox/Outbox';
 import { storedValue } from '../storage/storedValue';
+import { UNSENT_DATA_NAMES } from '../storage/unsentData';
 import { Shelf, type ShelfDeps } from './Shelf';
 
 /** About 40 stories, or 30 KB, to a key with 10,000 saved. */
 export const SAVED_STORY_SHARDS = 256;
+
+const OWNER_NAME = 'owner';
+
+/** The uid that personal storage belongs to, or the uid whose unsent data it retains. */
+const OwnerSchema = v.union([v.string(), v.object({ expiredUid: v.string() })]);
 
 /** Everything that a fan keeps, on this device and in the account that is signed in on it. */
 export interface Library {
@@ -20,16 +27,20 @@ export interface Library {
   savedStories: Shelf<SavedStory>;
   /** Reads the device, taking whoever was signed in last to be so still. Needs no network. */
   open(otherKinds: readonly OutboxKind<unknown>[]): Promise<void>;
-  /** Once open: says who is signed in, and whether the server can be reached. */
-  setSession(uid: string | null, online: boolean): void;
+  /**
+   * Call after `open`. When `uid` is null and `endReason` is `expired`, the last user's unsent data
+   * is hidden and retained until that uid or another signs in, or `endReason` is `deleted`.
+   */
+  setSession(uid: string | null, online: boolean, endReason?: SessionEndReason): void;
 }
 
 export function createLibrary(outbox: Outbox, deps: ShelfDeps): Library {
   const storedOwner = storedValue(
-    { name: 'owner', kind: 'personal', schema: v.string() },
+    { name: OWNER_NAME, kind: 'personal', schema: OwnerSchema },
     deps.storage,
   );
   let owner: string | null = null;
+  let expiredUid: string | null = null;
   let markOpened: () => void;
   const opened = new Promise<void>((resolve) => (markOpened = resolve));
 
@@ -47,12 +58,38 @@ export function createLibrary(outbox: Outbox, deps: ShelfDeps): Library {
     for (const shelf of shelves) shelf.setOwner(uid);
   }
 
-  async function handOver(uid: string | null): Promise<void> {
-    const wiped = owner === null || deps.storage.wipe('personal');
-    if (owner !== null) outbox.forget();
+  // The owner record is removed or replaced last, so the next launch repeats an interrupted wipe.
+  function discardPersonalData(): void {
+    void deps.storage.wipe('personal');
+    outbox.forget();
+    expiredUid = null;
+    setOwner(null);
+  }
+
+  function retainUnsentData(uid: string): void {
+    void deps.storage.wipe('personal', [OWNER_NAME, ...Object.values(UNSENT_DATA_NAMES)]);
+    void storedOwner.write({ expiredUid: uid });
+    outbox.hideItems();
+    expiredUid = uid;
+    setOwner(null);
+  }
+
+  function startSession(uid: string): void {
+    const previousUid = owner ?? expiredUid;
+    if (previousUid !== null && previousUid !== uid) discardPersonalData();
+    void storedOwner.write(uid);
+    expiredUid = null;
     setOwner(uid);
-    // If the wipe failed, the last owner's name stays on the data, and the next launch wipes it.
-    if ((await wiped) && uid && uid === owner) await storedOwner.write(uid);
+    outbox.restoreItems();
+  }
+
+  function endSession(endReason: SessionEndReason | undefined): void {
+    // Without an owner record, as after damage, queued items would be sent as the next user.
+    const hasAccountData = owner !== null || outbox.state.getState().items.length > 0;
+    if (owner !== null && endReason === 'expired') retainUnsentData(owner);
+    else if (hasAccountData || (expiredUid !== null && endReason === 'deleted')) {
+      discardPersonalData();
+    }
   }
 
   return {
@@ -62,14 +99,20 @@ export function createLibrary(outbox: Outbox, deps: ShelfDeps): Library {
     async open(otherKinds) {
       const loaded = Object.values(small).map((shelf) => shelf.load());
       const kinds = [...shelves.map((shelf) => shelf.outboxKind), ...otherKinds];
-      const [uid] = await Promise.all([storedOwner.read(), outbox.load(kinds)]);
-      setOwner(uid ?? null);
+      const [lastOwner] = await Promise.all([storedOwner.read(), outbox.load(kinds)]);
+      if (typeof lastOwner === 'string') {
+        setOwner(lastOwner);
+      } else if (lastOwner) {
+        expiredUid = lastOwner.expiredUid;
+        outbox.hideItems();
+      }
       markOpened();
       await Promise.all(loaded);
     },
 
-    setSession(uid, online) {
-      if (uid !== owner) void handOver(uid);
+    setSession(uid, online, endReason) {
+      if (uid === null) endSession(endReason);
+      else if (uid !== owner) startSession(uid);
       outbox.sendAs(online ? uid : null);
       for (const shelf of shelves) shelf.setLive(online && uid !== null);
     },

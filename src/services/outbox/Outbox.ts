@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { LineStorage } from '../storage/LineStorage';
 import { storedCollection, type StoredCollection } from '../storage/storedCollection';
+import { UNSENT_DATA_NAMES } from '../storage/unsentData';
 import { isRefusal } from './isRefusal';
 import { keepTrying } from './keepTrying';
 
@@ -46,7 +47,10 @@ export class Outbox {
   private readonly kinds = new Map<string, OutboxKind<unknown>>();
   private readonly stored: StoredCollection<OutboxItem>;
   private readonly beingStored = new Set<OutboxItem>();
-  private readonly replay = keepTrying(() => this.sendAll());
+  private readonly replay = keepTrying(() => this.sendItems());
+  /** Items that the server has accepted or refused. A failed removal does not resend them. */
+  private readonly completedItems = new WeakSet<OutboxItem>();
+  private hiddenItems: readonly OutboxItem[] = [];
   private sender: string | null = null;
 
   constructor(private readonly deps: OutboxDeps) {
@@ -61,7 +65,7 @@ export class Outbox {
       ),
     );
     this.stored = storedCollection(
-      { name: 'outbox', kind: 'personal', schema, shards: SHARDS },
+      { name: UNSENT_DATA_NAMES.outbox, kind: 'personal', schema, shards: SHARDS },
       deps.storage,
     );
   }
@@ -80,7 +84,7 @@ export class Outbox {
     this.state.setState({ items: [...this.items, item] });
     const stored = await this.stored.write([[item.id, item]]);
     this.beingStored.delete(item);
-    if (!stored) this.drop(item);
+    if (!stored) this.removeItem(item);
     this.replay();
     return stored;
   }
@@ -93,29 +97,48 @@ export class Outbox {
 
   /** Empties the queue in memory. Its stored copy goes with the rest of the fan's data. */
   forget(): void {
+    this.hideItems();
+    this.hiddenItems = [];
+  }
+
+  /** Stops sending and removes the items from `state` until `restoreItems`. They stay stored. */
+  hideItems(): void {
     this.sender = null;
+    this.hiddenItems = [...this.hiddenItems, ...this.items];
     this.state.setState({ items: [] });
+  }
+
+  restoreItems(): void {
+    const items = [...this.hiddenItems, ...this.items];
+    this.hiddenItems = [];
+    this.state.setState({ items });
   }
 
   private get items(): readonly OutboxItem[] {
     return this.state.getState().items;
   }
 
-  private drop(item: OutboxItem): void {
+  private removeItem(item: OutboxItem): void {
+    this.hiddenItems = this.hiddenItems.filter((other) => other !== item);
     this.state.setState({ items: this.items.filter((other) => other !== item) });
   }
 
-  private async sendAll(): Promise<void> {
+  private async sendItems(): Promise<void> {
     for (let [item] = this.items; item && !this.beingStored.has(item); [item] = this.items) {
       if (!this.sender) return;
-      await this.send(item, this.sender);
-      // Going on would let this item replay out of order after a restart.
-      if (!(await this.stored.write([[item.id, undefined]]))) throw new Error('Still stored');
-      this.drop(item);
+      if (!this.completedItems.has(item)) await this.sendItem(item, this.sender);
+      // The session ended during the request. If the item is restored, it is sent again.
+      if (!this.items.includes(item)) continue;
+      this.completedItems.add(item);
+      // Continuing would let this item replay out of order after a restart.
+      if (!(await this.stored.write([[item.id, undefined]]))) {
+        throw new Error(`Failed to remove outbox item ${item.id} from storage`);
+      }
+      this.removeItem(item);
     }
   }
 
-  private async send(item: OutboxItem, uid: string): Promise<void> {
+  private async sendItem(item: OutboxItem, uid: string): Promise<void> {
     const kind = this.kinds.get(item.kind);
     if (!kind) throw new Error(`The outbox was loaded without the kind "${item.kind}"`);
     try {
@@ -123,7 +146,7 @@ export class Outbox {
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const reason = await this.deps.explainRefusal(uid);
-      // After a sign-out, the item is no business of whoever holds the device now.
+      // After the session of `uid` has ended, the payload must not reach the next user.
       if (this.items.includes(item)) await kind.onRefused(item.payload, reason);
     }
   }

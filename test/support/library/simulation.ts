@@ -1,6 +1,7 @@
 // The app's real outbox, library and storage on simulated devices, under Vitest's fake timers.
 import { vi } from 'vitest';
 import type { AccountEntry } from '@domain/library/changes';
+import type { SessionEndReason } from '@/services/accountService';
 import type { AccountServer, AccountShelf } from '@/services/library/AccountServer';
 import { createLibrary, type Library } from '@/services/library/createLibrary';
 import { Outbox, type OutboxKind } from '@/services/outbox/Outbox';
@@ -54,6 +55,7 @@ export class Device {
   library!: Library;
   outbox!: Outbox;
   uid: string | null = null;
+  endReason?: SessionEndReason;
   online = true;
   /** How far ahead of the true time this device's clock is. */
   clockError = 0;
@@ -100,22 +102,25 @@ export class Device {
       withSaved && this.library.savedStories.load(),
     ]).then(() => (ready = true));
     while (!ready) await pass(5 * DISK_MS);
-    this.library.setSession(this.uid, this.online);
+    this.library.setSession(this.uid, this.online, this.endReason);
     return this;
   }
 
   signIn(uid: string | null = 'fan') {
     this.uid = uid;
+    this.endReason = undefined;
     this.library.setSession(uid, this.online);
   }
 
-  signOut() {
-    this.signIn(null);
+  signOut(endReason: SessionEndReason = 'requested') {
+    this.uid = null;
+    this.endReason = endReason;
+    this.library.setSession(null, this.online, endReason);
   }
 
   connect(online: boolean) {
     this.online = online;
-    this.library.setSession(this.uid, online);
+    this.library.setSession(this.uid, online, this.endReason);
   }
 
   /** Makes requests of this run of the app. Each can fail on its way there or on its way back. */

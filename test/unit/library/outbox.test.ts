@@ -90,6 +90,30 @@ test('the next fan to sign in neither sends nor hears of the last one’s items'
   expect([...arrivals, ...refused]).toEqual([]);
 });
 
+test('an item refused while its session expires is reported after the next sign-in', async () => {
+  const { device, refused, post } = await noteTaker();
+  await settle();
+  void post('!in flight');
+  await pass(NETWORK_MS / 4);
+  device.signOut('expired');
+  await settle();
+  expect(refused).toEqual([]);
+
+  await device.launch();
+  device.signIn();
+  await settle();
+  expect(refused).toEqual(['!in flight: suspended']);
+});
+
+test('a refusal is reported once, even if removing its item from storage fails', async () => {
+  const { device, refused, post, pending } = await noteTaker();
+  vi.spyOn(device.disk, 'removeMany').mockRejectedValueOnce(new Error('disk is full'));
+  await device.launch();
+  void post('!a');
+  await settle();
+  expect({ refused, pending: pending() }).toEqual({ refused: ['!a: suspended'], pending: [] });
+});
+
 test('an item of a kind from a later release is kept, and holds up no other', async () => {
   const { device, arrivals, post } = await noteTaker();
   const line = '{"id":"x","version":1,"value":{"id":"x","position":0,"kind":"poll","payload":1}}';
@@ -101,8 +125,18 @@ test('an item of a kind from a later release is kept, and holds up no other', as
   expect(device.disk.texts.get('hashmark/personal/outbox/0')).toBe(line);
 });
 
-test('through flaps, lost replies, a full disk and crashes, what was stored arrives in order', async () => {
-  const event = fc.constantFrom('post', 'post', 'post', 'refuse', 'flap', 'lose', 'fill', 'crash');
+test('stored items arrive in order despite disconnects, lost replies, a full disk, crashes and expiry', async () => {
+  const event = fc.constantFrom(
+    'post',
+    'post',
+    'post',
+    'refuse',
+    'flap',
+    'lose',
+    'fill',
+    'crash',
+    'expire',
+  );
   const events = fc.array(fc.tuple(event, fc.nat(2 * NETWORK_MS)), { maxLength: 30, size: 'max' });
 
   await fc.assert(
@@ -118,7 +152,9 @@ test('through flaps, lost replies, a full disk and crashes, what was stored arri
         if (step === 'lose') device.repliesToLose++;
         if (step === 'fill') device.disk.capacity = device.disk.capacity ? 0 : Infinity;
         if (step === 'crash') await device.launch();
+        if (step === 'expire') device.signOut('expired');
         await pass(wait);
+        device.signIn();
       }
       device.repliesToLose = 0;
       device.connect(true);

@@ -108,6 +108,30 @@ describe('a stored collection', () => {
   });
 });
 
+test('a wipe retains only the exact names that it is given', async () => {
+  const names = ['outbox/3', 'outboxes', 'owner', 'ownerName'];
+  for (const name of names) void storage.replace('personal', name, ['line']);
+  await storage.wipe('personal', ['outbox', 'owner']);
+  expect(await storage.names('personal', '')).toEqual(['outbox/3', 'owner']);
+});
+
+describe('after a failed wipe', () => {
+  beforeEach(async () => {
+    await text('personal').write('previous user');
+    vi.spyOn(disk, 'removeMany').mockRejectedValueOnce(new Error('disk is full'));
+    await storage.wipe('personal');
+  });
+
+  test('the remaining data reads as absent', async () => {
+    expect(await text('personal').read()).toBeUndefined();
+  });
+
+  test('the next write completes the wipe first', async () => {
+    await storage.replace('personal', 'owner', ['next user']);
+    expect(await disk.keys()).toEqual(['hashmark/personal/owner']);
+  });
+});
+
 describe('when storage is full', () => {
   beforeEach(async () => {
     await text('cache').write('x'.repeat(200));

@@ -174,6 +174,26 @@ describe('with 20 stories synced', () => {
     expect(cloud.reads).toBe(0);
   });
 
+  test('the stories are listed even if the owner record is missing', async () => {
+    tablet.disk.texts.delete('hashmark/personal/owner');
+    await tablet.launch();
+    await settle();
+    expect(tablet.library.savedStories.entries.size).toBe(20);
+  });
+
+  test('an expired session hides an unsent removal and applies it at the next sign-in', async () => {
+    await inTurn(
+      () => phone.connect(false),
+      () => phone.library.savedStories.remove('saved-3'),
+      () => phone.signOut('expired'),
+      () => phone.connect(true),
+    );
+    expect((await phone.disk.keys()).filter((key) => key.includes('savedStories'))).toEqual([]);
+    await inTurn(() => phone.signIn());
+    expect(phone.library.savedStories.entries.size).toBe(19);
+    expect(tablet.library.savedStories.entries.size).toBe(19);
+  });
+
   test('what a full device could not store is read again at its next launch', async () => {
     await inTurn(
       () => (tablet.disk.capacity = tablet.disk.size + 10),
