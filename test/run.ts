@@ -22,19 +22,21 @@ runCommand(async () => {
   if (needsBackend) await requireEmulatorTools();
   if (needsBrowser) findChromium();
 
-  // The servers get ready while the suites that need none run.
   const ports = await claimPorts();
-  const backend = needsBackend && startBackend({ ports, emulators, env: FRUGAL_JVM });
-  const webApp = needsBrowser && exportWebApp().then(() => serveWebApp(ports));
 
-  const tallies = [
-    await runTests(VITEST, files.unit, title),
-    await runTests(JEST, files.components, title),
+  const runSuitesWithoutBackend = async () => [
+    await runTests(VITEST, files.unit, { title, bufferOutput: needsBackend }),
+    await runTests(JEST, files.components, { title, bufferOutput: needsBackend }),
   ];
-  await backend;
-  tallies.push(await runTests(VITEST, [...files.rules, ...files.functions], title));
-  await webApp;
-  tallies.push(await runTests(PLAYWRIGHT, files.e2e, title));
+  const runSuitesWithBackend = async () => {
+    // The web export builds while the emulators start and the server suites run.
+    const webApp = needsBrowser && exportWebApp().then(() => serveWebApp(ports));
+    if (needsBackend) await startBackend({ ports, emulators, env: FRUGAL_JVM });
+    const serverTally = await runTests(VITEST, [...files.rules, ...files.functions], { title });
+    await webApp;
+    return [serverTally, await runTests(PLAYWRIGHT, files.e2e, { title })];
+  };
+  const tallies = (await Promise.all([runSuitesWithoutBackend(), runSuitesWithBackend()])).flat();
 
   const passed = tallies.reduce((sum, tally) => sum + tally.passed, 0);
   const failed = tallies.reduce((sum, tally) => sum + tally.failed, 0);

@@ -42,14 +42,27 @@ export const PLAYWRIGHT: Runner = {
   count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
 };
 
-export async function runTests(runner: Runner, files: string[], title?: string): Promise<Tally> {
+interface RunOptions {
+  /** Runs only the tests whose title matches this pattern. */
+  title?: string;
+  /** Prints the runner's output once, on exit, so that concurrent runners do not interleave. */
+  bufferOutput?: boolean;
+}
+
+export async function runTests(
+  runner: Runner,
+  files: string[],
+  { title, bufferOutput }: RunOptions,
+): Promise<Tally> {
   if (files.length === 0) return { passed: 0, failed: 0 };
   const reportFile = path.join(tmpdir(), `hashmark-${randomUUID()}.json`);
   const args = [...runner.args(reportFile), ...files, ...(title ? [runner.titleFlag, title] : [])];
+  const outputMode = bufferOutput ? 'pipe' : 'inherit';
   const run = await runProgram(runner.command, args, {
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', outputMode, outputMode],
     env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
   });
+  process.stdout.write(run.output);
   const tally = await readFile(reportFile, 'utf8').then(
     (report) => runner.count(JSON.parse(report)),
     () => ({ passed: 0, failed: 0 }),
