@@ -1,17 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '@/i18n/en/common';
 import { BesideListContext } from '@/navigation/paneContexts';
 import { useConnectionStore } from '@/store/connectionStore';
 import { spacing, themedStyles } from '@/theme';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function OfflineBanner(): ReactNode {
   const styles = useStyles();
   const online = useConnectionStore((state) => state.online);
-  // The list's own banner speaks for both panes.
+  // On a tablet, only the list pane shows the banner.
   const besideList = useContext(BesideListContext);
+  // Every mounted screen has a banner, and only the focused screen announces it.
+  useVoiceOverAnnouncement(useIsFocused() && !online ? commonStrings.offline : null);
   if (online || besideList) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>

@@ -17,7 +17,7 @@ export type CloseSheet = (next?: () => void) => void;
 
 interface SheetProps {
   label: string;
-  /** The sheet is gone: stop rendering it. */
+  /** Called when the sheet has closed. The parent then unmounts it. */
   onClosed: () => void;
   children: (close: CloseSheet) => ReactNode;
 }
@@ -32,8 +32,8 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
   const [visible, setVisible] = useState(true);
   const sheet = useRef<BottomSheet>(null);
   const afterClose = useRef<() => void>(undefined);
-  const openness = useSharedValue(-1);
-  const dimming = useAnimatedStyle(() => ({ opacity: openness.get() + 1 }));
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const close: CloseSheet = useCallback((next) => {
     afterClose.current = next;
@@ -58,7 +58,7 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
       onRequestClose={() => close()}
       onDismiss={finishClosing}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
           aria-label={commonStrings.close}
@@ -73,7 +73,7 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animatedIndex={openness}
+          animatedIndex={animatedIndex}
           animationConfigs={SLIDE}
           maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
           backgroundComponent={null}

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Dimensions, Platform, Share } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import type { AppServices } from '@/platform/appServices';
@@ -53,11 +54,18 @@ test('going back from any tab returns to Feed', async () => {
   render(<App />);
   await screen.findByText('Story 0');
   for (const tab of ['MyFeedTab', 'MoreTab']) {
-    await act(async () => rootNavigation.navigate(tab));
+    act(() => rootNavigation.navigate(tab));
   }
   expect(rootNavigation.getCurrentRoute().name).toBe('More');
-  await act(async () => rootNavigation.goBack());
+  act(() => rootNavigation.goBack());
   expect(rootNavigation.getCurrentRoute().name).toBe('Feed');
+});
+
+test('the iOS back gesture is limited to the screen edge, so rows can be swiped right', async () => {
+  render(<App />);
+  await screen.findByText('Story 0');
+  const stackItems = screen.UNSAFE_getAllByType(ScreenStackItem);
+  expect(stackItems.map(({ props }) => props.fullScreenSwipeEnabled)).toEqual([false, false]);
 });
 
 test('a long press lists every source', async () => {
