@@ -2,7 +2,7 @@ import { createGrouper, GROUPING_MEMORY } from '@domain/grouping/grouper';
 import type { GroupingContext, Headline } from '@domain/grouping/types';
 import { compareText } from '@domain/text';
 import { MINUTE } from '@domain/time';
-import { groupBy } from './pairwise';
+import { findMostFrequent, groupBy } from './pairwise';
 
 const POLL_INTERVAL = 10 * MINUTE;
 
@@ -13,7 +13,7 @@ interface Replay<H> {
   storylines: H[][];
 }
 
-/** Feeds headlines to grouping as the scheduled job would have met them, a poll at a time. */
+/** Groups `headlines` in polls of `POLL_INTERVAL`, as the scheduled function would. */
 export function replayPolls<H extends Headline>(
   headlines: readonly H[],
   context: GroupingContext,
@@ -22,7 +22,7 @@ export function replayPolls<H extends Headline>(
     (a, b) => compareText(a.publishedAt, b.publishedAt) || compareText(a.id, b.id),
   );
   const clusters = new Map<string, { id: string; startedAt: string; articles: H[] }>();
-  const storylineOf = new Map<H | undefined, string>();
+  const storylineIds = new Map<H, string>();
 
   const polls = groupBy(
     inOrder,
@@ -41,16 +41,20 @@ export function replayPolls<H extends Headline>(
     }
 
     for (const storyline of grouper.findStorylines([...clusters.values()].filter(isRemembered))) {
-      // A long storyline gets a new id when its first cluster is forgotten, and is still the same.
-      const id = storylineOf.get(storyline.clusters.at(-1)?.articles[0]) ?? storyline.id;
-      for (const headline of storyline.clusters.flatMap(({ articles }) => articles)) {
-        if (!storylineOf.has(headline)) storylineOf.set(headline, id);
+      const members = storyline.clusters.flatMap(({ articles }) => articles);
+      // `storyline.id` changes when its first cluster leaves GROUPING_MEMORY, so a storyline keeps
+      // the id that most of its members already have.
+      const id =
+        findMostFrequent(members.flatMap((member) => storylineIds.get(member) ?? [])) ??
+        storyline.id;
+      for (const headline of members) {
+        if (!storylineIds.has(headline)) storylineIds.set(headline, id);
       }
     }
   }
 
   return {
     clusters: [...clusters.values()].map(({ articles }) => articles),
-    storylines: [...groupBy(inOrder, (headline) => storylineOf.get(headline)).values()],
+    storylines: [...groupBy(inOrder, (headline) => storylineIds.get(headline)).values()],
   };
 }

@@ -2,7 +2,7 @@ import { isBreaking } from '@domain/grouping/breaking';
 import type { GroupingContext, Headline } from '@domain/grouping/types';
 import { MINUTE } from '@domain/time';
 import type { LabelledHeadline, LabelledPair, PeopleByWindow } from './labelledFiles';
-import { groupBy, type PairwiseScore, scoreGroups, scoreOf } from './pairwise';
+import { findMostFrequent, groupBy, type PairwiseScore, scoreGroups, scoreOf } from './pairwise';
 import { replayPolls } from './replay';
 
 /** Near enough in time for every rule to apply, which is the hardest case for precision. */
@@ -34,8 +34,8 @@ function eventOf({ window, event }: Row): string {
   return `${window} ${event}`;
 }
 
-function mainEventOf(cluster: Row[]): string | undefined {
-  return [...groupBy(cluster, eventOf)].sort((a, b) => b[1].length - a[1].length)[0]?.[0];
+function findMainEvent(cluster: Row[]): string | undefined {
+  return findMostFrequent(cluster.map(eventOf));
 }
 
 /** Groups each window alone, and scores all of them together. */
@@ -58,7 +58,7 @@ export function scoreHeadlines(
   const events = groupBy(rows, eventOf);
   const withCard = new Set(clusters.flatMap((cluster) => cluster.slice(0, 1).map(eventOf)));
   const breakingEvents = [...events].filter(([, own]) => isBreaking(own)).map(([event]) => event);
-  const flagged = new Set(clusters.filter(isBreaking).map(mainEventOf));
+  const flagged = new Set(clusters.filter(isBreaking).map(findMainEvent));
   const caught = breakingEvents.filter((event) => flagged.has(event)).length;
 
   return {

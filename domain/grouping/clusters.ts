@@ -1,6 +1,6 @@
 import { compareText } from '../text';
 import { HOUR } from '../time';
-import { gistsContradict, titlesContradict } from './contradiction';
+import { hasGistConflict, hasPositionConflict, hasTitleConflict } from './contradiction';
 import type { Reading } from './reading/titles';
 import { type RankedSet, SimilarityIndex } from './similarity';
 import type { HeadlineCluster } from './types';
@@ -12,21 +12,21 @@ const DAILY_WINDOW = 12 * HOUR;
 const HINT_WINDOW = 2 * HOUR;
 
 /** These two bound the work for one title, however many share its fact. */
-const MAX_WITNESSES = 6;
+const MAX_FIRST_MEMBERS = 6;
 const MAX_TRIES_PER_KEY = 8;
 
 interface OpenCluster {
   id: string;
   startedAt: number;
-  /** Its earliest titles, none of which a newcomer may contradict. */
-  witnesses: Reading[];
+  /** Its earliest titles. A new member must not conflict with any of them. */
+  firstMembers: Reading[];
   /** The first of its titles to state a fact. */
   report: Reading | undefined;
   keys: string[];
 }
 
 function emptyCluster(id: string, startedAt: number): OpenCluster {
-  return { id, startedAt, witnesses: [], report: undefined, keys: [] };
+  return { id, startedAt, firstMembers: [], report: undefined, keys: [] };
 }
 
 function latestFirst(a: OpenCluster, b: OpenCluster): number {
@@ -37,14 +37,21 @@ function isWithin(window: number, cluster: OpenCluster, { time }: Reading): bool
   return Math.abs(time - cluster.startedAt) <= window;
 }
 
-function factWindow({ witnesses, report }: OpenCluster, { gist }: Reading): number {
+function factWindow({ firstMembers, report }: OpenCluster, { gist }: Reading): number {
   // A trade that nobody else has reported in half a day was a misread rumour.
-  const isUnconfirmed = witnesses.length === 1 && report?.gist?.move === 'trade';
+  const isUnconfirmed = firstMembers.length === 1 && report?.gist?.move === 'trade';
   return isUnconfirmed || gist?.echo || gist?.daily ? DAILY_WINDOW : CLUSTER_WINDOW;
 }
 
-function admits({ witnesses: [lead], report }: OpenCluster, reading: Reading): boolean {
-  return ![lead, report].some((witness) => witness && gistsContradict(witness, reading));
+function matchesGist({ firstMembers: [lead], report }: OpenCluster, reading: Reading): boolean {
+  return ![lead, report].some((member) => member && hasGistConflict(member, reading));
+}
+
+/** When either side names no person, only the position identifies the player of a move. */
+function matchesPosition({ firstMembers, report }: OpenCluster, reading: Reading): boolean {
+  if (!reading.gist?.move || (reading.gist.person && (report ?? firstMembers[0])?.gist?.person))
+    return true;
+  return !hasPositionConflict(reading, firstMembers);
 }
 
 class OpenClusters {
@@ -59,13 +66,13 @@ class OpenClusters {
     this.add(cluster, reading, this.byWords.rank(reading.words));
   }
 
-  /** Adds a title to the cluster that it belongs in, or founds one. */
-  place(reading: Reading): OpenCluster {
+  /** Adds `reading` to the first matching cluster, or to a new one. */
+  assignReading(reading: Reading): OpenCluster {
     const words = this.byWords.rank(reading.words);
     const cluster =
-      this.withSameFact(reading) ??
-      this.withSimilarWords(reading, words) ??
-      this.withSameHint(reading) ??
+      this.findByFact(reading) ??
+      this.findBySimilarity(reading, words) ??
+      this.findByHint(reading) ??
       emptyCluster(reading.headline.id, reading.time);
     this.add(cluster, reading, words);
     return cluster;
@@ -74,10 +81,10 @@ class OpenClusters {
   private add(cluster: OpenCluster, reading: Reading, words: RankedSet): void {
     const { gist } = reading;
     // Only the lead's words count, so that titles cannot drift away from it one by one.
-    if (cluster.witnesses.length === 0) this.byWords.add(words, cluster);
-    if (cluster.witnesses.length < MAX_WITNESSES) cluster.witnesses.push(reading);
+    if (cluster.firstMembers.length === 0) this.byWords.add(words, cluster);
+    if (cluster.firstMembers.length < MAX_FIRST_MEMBERS) cluster.firstMembers.push(reading);
     // News must not be buried under a title that did not report it.
-    if (!gist || gist.echo || cluster.witnesses[0]?.gist?.echo !== false) return;
+    if (!gist || gist.echo || cluster.firstMembers[0]?.gist?.echo !== false) return;
     if (gist.fact) {
       cluster.report ??= reading;
       this.file(cluster, gist.fact);
@@ -85,29 +92,31 @@ class OpenClusters {
     for (const hint of gist.hints) this.file(cluster, hint);
   }
 
-  private withSameFact(reading: Reading): OpenCluster | undefined {
+  private findByFact(reading: Reading): OpenCluster | undefined {
     const fact = reading.gist?.fact;
     if (!fact) return undefined;
     return this.filedUnder(fact).find(
       (cluster) =>
-        isWithin(factWindow(cluster, reading), cluster, reading) && admits(cluster, reading),
+        isWithin(factWindow(cluster, reading), cluster, reading) && matchesGist(cluster, reading),
     );
   }
 
-  private withSimilarWords(reading: Reading, words: RankedSet): OpenCluster | undefined {
-    return [...this.byWords.similarTo(words)]
+  private findBySimilarity(reading: Reading, words: RankedSet): OpenCluster | undefined {
+    return [...this.byWords.findSimilar(words)]
       .filter(([cluster]) => isWithin(CLUSTER_WINDOW, cluster, reading))
       .sort((a, b) => b[1] - a[1] || latestFirst(a[0], b[0]))
-
       .find(
-        ([{ witnesses }]) => !witnesses.some((witness) => titlesContradict(witness, reading)),
+        ([{ firstMembers }]) => !firstMembers.some((member) => hasTitleConflict(member, reading)),
       )?.[0];
   }
 
-  private withSameHint(reading: Reading): OpenCluster | undefined {
+  private findByHint(reading: Reading): OpenCluster | undefined {
     for (const hint of reading.gist?.hints ?? []) {
       const found = this.filedUnder(hint).find(
-        (cluster) => isWithin(HINT_WINDOW, cluster, reading) && admits(cluster, reading),
+        (cluster) =>
+          isWithin(HINT_WINDOW, cluster, reading) &&
+          matchesGist(cluster, reading) &&
+          matchesPosition(cluster, reading),
       );
       if (found) return found;
     }
@@ -147,7 +156,7 @@ export function assignClusters(
   const assigned = new Map<string, string>();
   for (const reading of readings) {
     const { id } = reading.headline;
-    if (!homes.has(id)) assigned.set(id, clusters.place(reading).id);
+    if (!homes.has(id)) assigned.set(id, clusters.assignReading(reading).id);
   }
   return assigned;
 }

@@ -1,10 +1,11 @@
-import { couldBeSamePerson } from './reading/people';
-import { hasRole, type Person, type Role, type Term } from './reading/terms';
+import { couldBeSamePerson, isUnknownWord } from './reading/people';
+import { hasRole, type Person, type Role, type Term, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
-import { AGREEING_MOVES, VAGUE_MOVES } from './vocabulary/moves';
+import { AGREEING_MOVES, LINEUP_MOVES, VAGUE_MOVES } from './vocabulary/moves';
 
 /** Titles that share less than this of their other words have only their names in common. */
 const MIN_SHARE_BEYOND_NAMES = 1 / 3;
+const SWAP_MOVES = ['trade', ...LINEUP_MOVES];
 const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
 
 function hasOwn(facet: string, { facets }: Reading, other: Reading): boolean {
@@ -24,8 +25,14 @@ function names({ people }: Reading, person: Person): boolean {
   return people.some((other) => couldBeSamePerson(person, other));
 }
 
-function namesSomeoneElse(a: Reading, b: Reading): boolean {
-  return a.people.some((person) => !names(b, person));
+/** Whether `a` has a name that `b` lacks. Two adjacent unknown capitalised words count as a name. */
+function hasExtraName(a: Reading, b: Reading): boolean {
+  const isExtraWord = (term: Term | undefined): boolean =>
+    !!term && isUnknownWord(term) && !b.words.includes(term.text);
+  return (
+    a.people.some((person) => !names(b, person)) ||
+    a.terms.some((term, index) => isExtraWord(term) && isExtraWord(a.terms[index + 1]))
+  );
 }
 
 function isDoubtful({ terms }: Reading): boolean {
@@ -40,14 +47,12 @@ function namingWords({ role, text, facet, person }: Term): string[] {
 }
 
 function shareOnlyNames(a: Reading, b: Reading): boolean {
-  const naming = [...a.terms, ...b.terms].flatMap(namingWords);
-  const beyondNames = ({ words }: Reading): string[] =>
-    words.filter((word) => !naming.includes(word));
-  const [x, y] = [beyondNames(a), beyondNames(b)];
-  const shared = x.filter((word) => y.includes(word)).length;
-  return (
-    x.length > 0 && y.length > 0 && shared / (x.length + y.length - shared) < MIN_SHARE_BEYOND_NAMES
-  );
+  const nameWords = [...a.terms, ...b.terms].flatMap(namingWords);
+  const wordsA = a.words.filter((word) => !nameWords.includes(word));
+  const wordsB = b.words.filter((word) => !nameWords.includes(word));
+  const sharedCount = wordsA.filter((word) => wordsB.includes(word)).length;
+  const unionCount = wordsA.length + wordsB.length - sharedCount;
+  return sharedCount < unionCount * MIN_SHARE_BEYOND_NAMES;
 }
 
 function movesDiffer(a: string | undefined, b: string | undefined): boolean {
@@ -63,20 +68,30 @@ function teamsDiffer(a: Reading, b: Reading): boolean {
   return !(isOneOff && sharesTeam) && differIn('team', a, b);
 }
 
-/** Whether two titles that share a fact or a hint are still about different things. */
-export function gistsContradict(a: Reading, b: Reading): boolean {
+/** Whether `reading` and `others` both name positions, and have none in common. */
+export function hasPositionConflict(reading: Reading, others: readonly Reading[]): boolean {
+  const positions = textsOf(reading.terms, 'position');
+  const otherPositions = others.flatMap(({ terms }) => textsOf(terms, 'position'));
+  return (
+    positions.length > 0 &&
+    otherPositions.length > 0 &&
+    !positions.some((position) => otherPositions.includes(position))
+  );
+}
+
+/** Whether two titles that share a fact or a hint still report different events. */
+export function hasGistConflict(a: Reading, b: Reading): boolean {
   if (!a.gist || !b.gist) return false;
   const { person, move, daily } = a.gist;
   if (person && b.gist.person) {
     const mentions = [names(b, person), names(a, b.gist.person)];
-    // Each outlet picks its own man out of a swap.
-    const isSwap = move === 'trade' && mentions.includes(true);
+    // Outlets report a swap under either player's name.
+    const isSwap = SWAP_MOVES.includes(move ?? '') && mentions.includes(true);
     if (mentions.includes(false) && !isSwap) return true;
   }
   return (
     movesDiffer(move, b.gist.move) ||
     teamsDiffer(a, b) ||
-    (!!move && !(person && b.gist.person) && differIn('position', a, b)) ||
     (!move && differIn('week', a, b)) ||
     (!!daily && differIn('weekday', a, b))
   );
@@ -86,13 +101,13 @@ export function gistsContradict(a: Reading, b: Reading): boolean {
  * Whether two titles in similar words tell different news: another person, team, day or part of a
  * series, another move, a denial, or a rumour against the done deal.
  */
-export function titlesContradict(a: Reading, b: Reading): boolean {
+export function hasTitleConflict(a: Reading, b: Reading): boolean {
   return (
     a.facets.some(({ facet = '' }) => differIn(facet, a, b)) ||
-    (namesSomeoneElse(a, b) && namesSomeoneElse(b, a)) ||
+    (hasExtraName(a, b) && hasExtraName(b, a)) ||
     hasRole(a.terms, 'denial') !== hasRole(b.terms, 'denial') ||
     (a.gist?.fact !== b.gist?.fact && isDoubtful(a) !== isDoubtful(b)) ||
-    gistsContradict(a, b) ||
+    hasGistConflict(a, b) ||
     shareOnlyNames(a, b)
   );
 }

@@ -1,27 +1,22 @@
 import { RESULT } from './reading/gameGist';
-import { hasRole, hasText, type Term, textsOf } from './reading/terms';
+import { hasRole, hasText, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
-import type { Subject } from './subjects';
 import { LEAGUE_WIDE, PLAY_WORDS } from './vocabulary/games';
 import { RARE_MOVES } from './vocabulary/moves';
 
-const PLAYED = 'played';
+const PLAYED_GAME = 'played game';
+const UPCOMING_GAME = 'upcoming game';
 
-function weeksIn(terms: readonly Term[]): string[] {
-  return terms.filter(({ facet }) => facet === 'week').map(({ text }) => `week ${text}`);
-}
-
-/** What a report leaves for later titles to find its storyline by, though they name nobody. */
-export function cuesLeftBy(
+/** Returns the keys by which later titles that name no subject can find this report's storyline. */
+export function getReportCues(
   { terms, gist, teams }: Reading,
-  { kind }: Subject,
   ourTeam: string | undefined,
 ): string[] {
-  // To our fans, "the trade" is never one between two other teams.
+  // "The trade" never refers to a trade between two other teams.
   if (teams.length > 0 && teams.every((team) => team !== ourTeam)) return [];
-  if (kind === 'game' || !gist?.move) {
+  if (!gist?.move) {
     const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
-    return [...weeksIn(terms), ...(isPlayed ? [PLAYED] : [])];
+    return [isPlayed ? PLAYED_GAME : UPCOMING_GAME];
   }
   const partners = gist.move === 'trade' ? teams.filter((team) => team !== ourTeam) : [];
   const position = gist.person?.position;
@@ -32,16 +27,16 @@ export function cuesLeftBy(
   ];
 }
 
-/** The cues that a title has, the most telling first. */
-export function cuesIn({ terms, teams }: Reading, ourTeam: string | undefined): string[] {
+/** Returns the keys to look up for a title that names no subject, the most specific first. */
+export function getLookupCues({ terms, teams }: Reading, ourTeam: string | undefined): string[] {
   if (hasRole(terms, 'speculation') || hasText(terms, ...LEAGUE_WIDE)) return [];
-  const otherTeams = teams.filter((team) => team !== ourTeam);
-  const ofPerson = hasRole(terms, 'person')
-    ? []
-    : [...textsOf(terms, 'move'), ...textsOf(terms, 'position')];
-  const isOurs = otherTeams.length === 0 && hasRole(terms, 'team', 'person');
-  const ofGame = isOurs
-    ? [...weeksIn(terms), ...(hasText(terms, ...PLAY_WORDS) ? [PLAYED] : [])]
-    : [];
-  return [...otherTeams, ...ofGame, ...ofPerson];
+  const cues = teams.filter((team) => team !== ourTeam);
+  if (cues.length === 0 && hasRole(terms, 'team', 'person')) {
+    if (hasText(terms, 'injury report')) cues.push(UPCOMING_GAME);
+    if (hasText(terms, ...PLAY_WORDS) || terms.some(({ facet }) => facet === 'score'))
+      cues.push(PLAYED_GAME);
+  }
+  if (!hasRole(terms, 'person'))
+    cues.push(...textsOf(terms, 'move'), ...textsOf(terms, 'position'));
+  return cues;
 }

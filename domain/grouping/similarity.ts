@@ -43,6 +43,24 @@ function similarityOf(a: readonly number[], b: readonly number[]): number {
   return shared / (a.length + b.length - shared);
 }
 
+/** Adds the newest entries of `postings` that are similar to `query` to `matches`. */
+function collectMatches<Value>(
+  { bits, sizes, entries }: Postings<Value>,
+  { ranks, bits: queryBits }: RankedSet,
+  matches: Map<Value, number>,
+): void {
+  const querySize = ranks.length;
+  const oldestIndex = Math.max(0, bits.length - MAX_TRIES_PER_WORD);
+  for (let index = bits.length - 1; index >= oldestIndex; index--) {
+    const minUnshared = countBits((bits[index] ?? 0) ^ queryBits);
+    if (minUnshared > (querySize + (sizes[index] ?? 0)) * MAX_UNSHARED) continue;
+    if (matches.size >= MAX_FINDS) return;
+    const entry = entries[index];
+    const similarity = similarityOf(ranks, entry?.ranks ?? []);
+    if (entry && similarity >= MIN_SIMILARITY) matches.set(entry.value, similarity);
+  }
+}
+
 /** Finds the word sets that are similar to a given one, without comparing it with them all. */
 export class SimilarityIndex<Value> {
   private readonly rankByWord = new Map<string, number>();
@@ -73,20 +91,12 @@ export class SimilarityIndex<Value> {
     }
   }
 
-  /** Each value whose set is similar enough, with that similarity. */
-  similarTo(set: RankedSet): Map<Value, number> {
-    const found = new Map<Value, number>();
-    for (const { bits, sizes, entries } of this.postingsOfRarest(set.ranks)) {
-      const oldest = Math.max(0, bits.length - MAX_TRIES_PER_WORD);
-      for (let at = bits.length - 1; at >= oldest && found.size < MAX_FINDS; at--) {
-        const maxUnshared = Math.round((set.ranks.length + (sizes[at] ?? 0)) * MAX_UNSHARED);
-        if (countBits((bits[at] ?? 0) ^ set.bits) > maxUnshared) continue;
-        const entry = entries[at];
-        const similarity = similarityOf(set.ranks, entry?.ranks ?? []);
-        if (entry && similarity >= MIN_SIMILARITY) found.set(entry.value, similarity);
-      }
-    }
-    return found;
+  /** Maps each value whose set reaches `MIN_SIMILARITY` with `query` to that similarity. */
+  findSimilar(query: RankedSet): Map<Value, number> {
+    const matches = new Map<Value, number>();
+    for (const postings of this.postingsOfRarest(query.ranks))
+      collectMatches(postings, query, matches);
+    return matches;
   }
 
   /** Two similar sets always share one of these few rarest words of each. */

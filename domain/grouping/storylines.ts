@@ -1,10 +1,11 @@
 import { newestFirst } from '../news/cluster';
 import { HOUR } from '../time';
-import { cuesIn, cuesLeftBy } from './cues';
+import { getLookupCues, getReportCues } from './cues';
 import { hasText } from './reading/terms';
 import type { Reading } from './reading/titles';
-import { type Subject, type Subjects, subjectsOf } from './subjects';
+import { findSubjects, type Subject, type Subjects } from './subjects';
 import type { HeadlineCluster, StorylineOf } from './types';
+import { VACANCY_TERMS } from './vocabulary/occasions';
 
 /** A storyline ends when nothing has joined it for this long. */
 export const STORYLINE_WINDOW = 48 * HOUR;
@@ -26,85 +27,88 @@ class OpenStorylines<C extends HeadlineCluster> {
 
   constructor(private readonly ourTeam: string | undefined) {}
 
-  place(cluster: C, reading: Reading): void {
+  addCluster(cluster: C, reading: Reading): void {
     this.now = Date.parse(cluster.startedAt);
-    const subjects = subjectsOf(reading, this.ourTeam);
-    const { game, isOpponentsInjury } = subjects;
-    // To our fans, the opponent's injuries are news of the game.
-    const reported = isOpponentsInjury && game && this.live(game) ? game : subjects.reported;
-    const storyline = reported
-      ? this.forReport(reported, subjects, reading)
-      : this.forOther(subjects, reading);
+    const subjects = findSubjects(reading, this.ourTeam);
+    const storyline = subjects.reported
+      ? this.selectForReport(subjects.reported, subjects, reading)
+      : this.selectForCommentary(subjects, reading);
     storyline.clusters.push(cluster);
     storyline.lastAt = this.now;
   }
 
-  private forReport(subject: Subject, { people }: Subjects, reading: Reading): OpenStoryline<C> {
-    // A man who replaces another, or is part of his trade, belongs to the other's story.
-    const isSequel =
-      subject.kind === 'person' &&
-      !this.live(subject) &&
-      hasText(reading.terms, 'replace', 'replacement', 'part');
-    const storyline = (isSequel ? this.firstWithNews(people) : undefined) ?? this.about(subject);
-    this.bySubject.set(subject.key, storyline);
+  private selectForReport(
+    subject: Subject,
+    { people, occasion }: Subjects,
+    reading: Reading,
+  ): OpenStoryline<C> {
+    const { terms, gist } = reading;
+    // A replacement, or a player who is part of another's trade, joins the other's storyline.
+    const isSequel = subject.kind === 'person' && hasText(terms, 'replace', 'replacement', 'part');
+    // A dismissal, the interviews and the hire share one storyline.
+    const vacancy = VACANCY_TERMS.includes(gist?.move ?? '') ? occasion : undefined;
+    const storyline =
+      this.findActive(subject) ??
+      (isSequel ? this.findFirstWithNews(people) : undefined) ??
+      (vacancy && this.findActive(vacancy)) ??
+      this.createStoryline(subject.kind, subject.name);
+
     storyline.hasNews = true;
-    for (const cue of cuesLeftBy(reading, subject, this.ourTeam)) this.leave(cue, storyline);
+    this.bySubject.set(subject.key, storyline);
+    if (vacancy) this.bySubject.set(vacancy.key, storyline);
+    for (const cue of getReportCues(reading, this.ourTeam)) this.registerCue(cue, storyline);
     return storyline;
   }
 
-  private forOther(
-    { discussed, people, game, coversGame }: Subjects,
+  private selectForCommentary(
+    { updated, discussed, people, game, coversGame, occasion }: Subjects,
     reading: Reading,
   ): OpenStoryline<C> {
+    const subject = updated ?? (coversGame ? game : undefined) ?? occasion ?? discussed;
     const [firstPerson] = people;
     return (
-      this.firstWithNews(people) ??
-      (game && coversGame ? this.about(game) : undefined) ??
-      (discussed && this.about(discussed)) ??
-      (game && this.live(game)) ??
-      this.cuedBy(reading) ??
-      (firstPerson && this.about(firstPerson)) ??
-      this.open('story', '')
+      this.findFirstWithNews(people) ??
+      (subject && this.findOrCreate(subject)) ??
+      (game && this.findActive(game)) ??
+      getLookupCues(reading, this.ourTeam)
+        .map((cue) => this.findByCue(cue))
+        .find(Boolean) ??
+      (firstPerson && this.findOrCreate(firstPerson)) ??
+      this.createStoryline('story', '')
     );
   }
 
-  private live({ key, earlierKey = key, name }: Subject): OpenStoryline<C> | undefined {
+  private findActive({ key, earlierKey = key, name }: Subject): OpenStoryline<C> | undefined {
     const storyline = this.bySubject.get(key) ?? this.bySubject.get(earlierKey);
     if (!storyline || this.now - storyline.lastAt > STORYLINE_WINDOW) return undefined;
-    // News often breaks under a surname alone.
-    if (name.endsWith(storyline.subject)) storyline.subject = name;
+    // The first report often has only the surname.
+    if (storyline.kind === 'person' && name.endsWith(storyline.subject)) storyline.subject = name;
     return storyline;
   }
 
-  private firstWithNews(people: Subject[]): OpenStoryline<C> | undefined {
-    return people.map((person) => this.live(person)).find((storyline) => storyline?.hasNews);
+  private findFirstWithNews(people: Subject[]): OpenStoryline<C> | undefined {
+    return people.map((person) => this.findActive(person)).find((storyline) => storyline?.hasNews);
   }
 
-  private leave(cue: string, storyline: OpenStoryline<C>): void {
-    // We play one game at a time, so a passing mention of another does not take over "the win".
-    const holder = this.holderOf(cue);
-    if (holder?.kind === 'game' && holder.clusters.length > storyline.clusters.length) return;
+  private registerCue(cue: string, storyline: OpenStoryline<C>): void {
+    // A team plays one game at a time, so a less covered game does not take over "the win".
+    const current = this.findByCue(cue);
+    if (current?.kind === 'game' && current.clusters.length > storyline.clusters.length) return;
     this.byCue.set(cue, { storyline, until: this.now + CUE_WINDOW });
   }
 
-  private holderOf(cue: string): OpenStoryline<C> | undefined {
-    const left = this.byCue.get(cue);
-    return left && this.now <= left.until ? left.storyline : undefined;
+  private findByCue(cue: string): OpenStoryline<C> | undefined {
+    const entry = this.byCue.get(cue);
+    return entry && this.now <= entry.until ? entry.storyline : undefined;
   }
 
-  private cuedBy(reading: Reading): OpenStoryline<C> | undefined {
-    return cuesIn(reading, this.ourTeam)
-      .map((cue) => this.holderOf(cue))
-      .find(Boolean);
-  }
-
-  private about(subject: Subject): OpenStoryline<C> {
-    const storyline = this.live(subject) ?? this.open(subject.kind, subject.name);
+  private findOrCreate(subject: Subject): OpenStoryline<C> {
+    const storyline = this.findActive(subject) ?? this.createStoryline(subject.kind, subject.name);
     this.bySubject.set(subject.key, storyline);
     return storyline;
   }
 
-  private open(kind: OpenStoryline<C>['kind'], subject: string): OpenStoryline<C> {
+  private createStoryline(kind: OpenStoryline<C>['kind'], subject: string): OpenStoryline<C> {
     const storyline = { kind, subject, clusters: [], lastAt: this.now, hasNews: false };
     this.all.push(storyline);
     return storyline;
@@ -124,7 +128,7 @@ export function findStorylines<C extends HeadlineCluster>(
   for (const cluster of [...clusters].sort(newestFirst).reverse()) {
     const own = cluster.articles.map(({ id }) => readings.get(id));
     const clearest = own.find((reading) => reading?.gist?.fact) ?? own[0];
-    if (clearest) storylines.place(cluster, clearest);
+    if (clearest) storylines.addCluster(cluster, clearest);
   }
   return storylines.all.map(({ kind, subject, clusters: members }) => ({
     id: members[0]?.id ?? '',

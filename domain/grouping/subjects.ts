@@ -2,11 +2,11 @@ import { personKey } from './reading/people';
 import { hasRole, hasText, type Person, type Term } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { GAME_WORDS } from './vocabulary/games';
-import { INJURIES } from './vocabulary/moves';
+import { OCCASIONS, SENIOR_POSITIONS, VACANCY_TERMS } from './vocabulary/occasions';
 
 /** What a storyline can be about. */
 export interface Subject {
-  kind: 'person' | 'game';
+  kind: 'person' | 'game' | 'story';
   key: string;
   /** The key that a person had while only the surname was known. */
   earlierKey?: string;
@@ -16,13 +16,16 @@ export interface Subject {
 export interface Subjects {
   /** The game that it is a regular piece on, or the person whose move it reports. */
   reported?: Subject;
+  /** The person whose status it gives: "latest update on Okonde". */
+  updated?: Subject;
   /** The person whose move it speaks of: "could sign Okonde", "after the Okonde trade". */
   discussed?: Subject;
   people: Subject[];
   /** The one other team that it names, and whether it does so as our opponent. */
   game?: Subject;
   coversGame: boolean;
-  isOpponentsInjury: boolean;
+  /** The yearly team event or the staff vacancy that it refers to. */
+  occasion?: Subject;
 }
 
 function personSubject(person: Person): Subject {
@@ -53,15 +56,6 @@ function peopleOf({ terms, people }: Reading): Person[] {
   return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
 }
 
-/** The team in "Bisons star WR Tavish Okonde ruled out". */
-function injuredTeam({ terms, gist }: Reading): string | undefined {
-  if (!gist?.person || !gist.move || !(gist.move in INJURIES)) return undefined;
-  const at = terms.findIndex(({ person }) => person === gist.person);
-  const before = terms.slice(0, at);
-  const last = before.findLast(({ role }) => role !== 'position' && role !== 'description');
-  return last?.role === 'team' ? last.text : undefined;
-}
-
 function speaksOfGame(terms: readonly Term[]): boolean {
   return (
     hasText(terms, ...GAME_WORDS) ||
@@ -70,23 +64,38 @@ function speaksOfGame(terms: readonly Term[]): boolean {
   );
 }
 
-export function subjectsOf(reading: Reading, ourTeam: string | undefined): Subjects {
-  const { terms, gist, teams } = reading;
-  const [opponent, ...others] = teams.filter((team) => team !== ourTeam);
-  const isOpponent =
-    opponent && others.length === 0 && !hasText(terms, 'trade', 'deadline', 'power rankings');
-  const game: Subject | undefined = isOpponent
+function findOpponent({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {
+  const otherTeams = teams.filter((team) => team !== ourTeam);
+  if (otherTeams.length > 1 || hasText(terms, 'trade', 'deadline', 'power rankings'))
+    return undefined;
+  return otherTeams[0];
+}
+
+function findOccasion({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {
+  if (teams.length > 0 && teams[0] !== ourTeam) return undefined;
+  const texts = hasText(terms, ...VACANCY_TERMS) ? SENIOR_POSITIONS : OCCASIONS;
+  return terms.find(({ text }) => texts.includes(text))?.text;
+}
+
+export function findSubjects(reading: Reading, ourTeam: string | undefined): Subjects {
+  const { terms, gist } = reading;
+  const opponent = findOpponent(reading, ourTeam);
+  const game: Subject | undefined = opponent
     ? { kind: 'game', key: opponent, name: opponent }
     : undefined;
-  const person = gist?.person ?? (hasRole(terms, 'person') ? personBesideMove(terms) : undefined);
-  const discussed = person && personSubject(person);
+  const occasion = findOccasion(reading, ourTeam);
+  const people = peopleOf(reading).map(personSubject);
+  const discussed = people.length > 0 ? personBesideMove(terms) : undefined;
+  const reportedGame = gist?.fact ? game : undefined;
+  const isStatusUpdate = hasText(terms, 'injury', 'update') && !hasRole(terms, 'piece');
 
   return {
-    reported: gist?.fact ? (gist.person ? discussed : game) : undefined,
-    discussed,
-    people: peopleOf(reading).map(personSubject),
+    reported: gist?.person ? personSubject(gist.person) : reportedGame,
+    updated: isStatusUpdate ? people[0] : undefined,
+    discussed: discussed && personSubject(discussed),
+    people,
     game,
     coversGame: game !== undefined && speaksOfGame(terms),
-    isOpponentsInjury: game !== undefined && injuredTeam(reading) === game.key,
+    occasion: occasion ? { kind: 'story', key: occasion, name: '' } : undefined,
   };
 }

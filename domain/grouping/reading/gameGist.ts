@@ -74,17 +74,21 @@ function teamsOf(terms: readonly Term[], ourTeam: string | undefined): string[] 
   return hasText(terms, 'vs', 'against', 'win', 'loss') ? [...teams, ourTeam] : teams;
 }
 
-/** The game and the kind of piece that a title is, if it is one that every outlet publishes. */
-export function gameGist(terms: readonly Term[], ourTeam: string | undefined): Gist | undefined {
+/** Returns the game and the article type, for the types that every outlet publishes. */
+export function parseGameGist(
+  terms: readonly Term[],
+  ourTeam: string | undefined,
+): Gist | undefined {
   const teams = teamsOf(terms, ourTeam);
-  if (teams.length > 2 || terms.some(marksOwnWork)) return undefined;
+  const isLiveGame = hasText(terms, LIVE) && !hasText(terms, 'joint practice');
+  if (teams.length > 2 || (terms.some(marksOwnWork) && !isLiveGame)) return undefined;
   const game = teams.length === 2 ? teams.sort().join(' ') : undefined;
 
   const pieces = textsOf(terms, 'piece').filter((piece) => piece !== RESULT);
   const piece = pieces.includes(LIVE)
     ? LIVE
     : (pieces.find((text) => text !== 'odds') ?? pieces[0]);
-  if (!piece) return resultGist(terms, game);
+  if (!piece || (piece === 'highlights' && hasText(terms, RESULT))) return resultGist(terms, game);
   if (hasText(terms, 'trade', 'draft-class')) return undefined;
   if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person', 'commentary')) return undefined;
 

@@ -4,28 +4,36 @@ import {
   DAILY_MOVES,
   DEPARTURES,
   INJURIES,
+  LINEUP_MOVES,
   MOVES_FOR,
   NOUN_FORMS,
   RARE_MOVES,
   TEAM_VERBS,
+  TRANSFER_MOVES,
 } from '../vocabulary/moves';
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
 import {
+  findSubject,
   headingPerson,
   isByTeam,
   isFactual,
   isMainPoint,
   objectOf,
+  PREPOSITIONS,
   type Statement,
   statementAt,
-  subjectOf,
+  takeUntil,
 } from './statement';
 import { hasRole, hasText, type Person, type Term, textsOf } from './terms';
 
 const nounForms = wordSet(NOUN_FORMS);
 const VERBS = new Set([...COMBINATIONS.map(([verb]) => verb), ...Object.keys(TEAM_VERBS)]);
 const INJURY_STAGES = Object.keys(INJURIES);
+/** "Herons get Okonde back" and "Herons get Okonde update" report no arrival. */
+const NON_ROSTER_TERMS = ['injury', 'injury report', 'back', 'new', 'update', 'predictions'];
+/** A shorter quotation is a nickname or the name of a show. */
+const MIN_SPEECH_TERMS = 3;
 
 interface Report {
   move: string;
@@ -34,27 +42,36 @@ interface Report {
   echo: boolean;
 }
 
-function moveOf(statement: Statement): string | undefined {
-  const { verb, after } = statement;
+function findMove(statement: Statement): string | undefined {
+  const { before, verb, after } = statement;
   const combination = COMBINATIONS.find(
     ([text, companions]) => text === verb.text && hasText(after, ...companions),
   );
   if (combination) return combination[2];
+
+  // These two verbs need a team as their object: "Okonde joins elite company" is no move.
+  if (verb.text === 'join' || verb.text === 'leave') {
+    const object = takeUntil(after, ({ text }) => PREPOSITIONS.includes(text));
+    // A one-word object is assumed to be a team that is not in the vocabulary.
+    const isTeam = hasRole(object, 'team') || (object.length === 1 && object[0]?.length === 1);
+    if (!isTeam || hasText([...before, ...after], 'game', 'practice', 'injury')) return undefined;
+    return verb.text === 'join' ? 'join' : 'depart';
+  }
   if (verb.role === 'move') return verb.text;
-  if (verb.text === 'leave' && after[0]?.role === 'team' && !hasText(after, 'game', 'practice'))
-    return 'depart';
-  const isRosterNews =
-    isByTeam(statement) && !hasText(after, 'injury', 'injury report', 'back', 'new');
+  const isRosterNews = isByTeam(statement) && !hasText(after, ...NON_ROSTER_TERMS);
   return isRosterNews ? TEAM_VERBS[verb.text] : undefined;
 }
 
-function reportOf(statement: Statement): Report | undefined {
-  const move = moveOf(statement);
+function parseReport(statement: Statement): Report | undefined {
+  const move = findMove(statement);
   if (!move || !isFactual(statement)) return undefined;
 
   const { before, verb, after, background } = statement;
   const object = objectOf(statement, MOVES_FOR.includes(move));
-  const person = object ?? subjectOf(statement) ?? headingPerson(statement);
+  const isTransitive = TEAM_VERBS[verb.text] === move && isByTeam(statement);
+  const person = isTransitive
+    ? object
+    : (object ?? findSubject(statement) ?? headingPerson(statement));
   const around = [...before, ...after];
   const isNoun =
     verb.length === 1 &&
@@ -62,18 +79,21 @@ function reportOf(statement: Statement): Report | undefined {
     verb.text === move &&
     !object &&
     !isByTeam(statement);
-  // Of all that is written on "the Okonde trade", only grades and details tell the news again.
+  // A title on "the Okonde trade" repeats the news only if it gives grades or details.
   if (isNoun && person && !hasText(around, 'recap', 'details', 'official')) return undefined;
 
-  const named = textsOf(around, 'position');
-  // A replacement plays where the man he replaces did.
-  const implied =
+  const namedPositions = textsOf(around, 'position');
+  // A replacement has the position of the replaced player.
+  const impliedPosition =
     person?.position ??
     [...around, ...background].find((term) => term.person?.position)?.person?.position;
-  const positions = named.length === 0 && implied ? [implied] : named;
+  const positions =
+    namedPositions.length === 0 && impliedPosition ? [impliedPosition] : namedPositions;
   const isTeaser = RARE_MOVES.includes(move) && !isNoun && before[0]?.role === 'team';
   if (!person && positions.length === 0 && !isTeaser) return undefined;
-  return { move, person, positions, echo: (isNoun && !!person) || !isMainPoint(statement) };
+
+  const isReference = person ? isNoun : !hasRole(around, 'team');
+  return { move, person, positions, echo: isReference || !isMainPoint(statement) };
 }
 
 /** "Retired" in "work out retired QB Okonde" is no move. */
@@ -95,17 +115,24 @@ function gravestMove(first: Report, all: Report[]): string {
   return INJURY_STAGES.find((stage) => own.some(({ move }) => move === stage)) ?? first.move;
 }
 
-/** Moves that outlets report in each other's words. */
-function familyOf(move: string): string {
+/** Outlets use the moves of one family interchangeably. */
+function getMoveFamily(move: string): string {
   if (move in ARRIVALS) return 'join';
   return DEPARTURES.includes(move) ? 'depart' : move;
 }
 
-function gistOf({ move, person, positions, echo }: Report): Gist {
-  const hints = person && move in INJURIES ? [`injury ${person.surname}`] : [];
+/** The hint shared by the different moves that can describe one event of `person`. */
+function getPersonHints(move: string, { surname }: Person): string[] {
+  if (move in INJURIES) return [`injury ${surname}`];
+  if (TRANSFER_MOVES.includes(move)) return [`transfer ${surname}`];
+  return LINEUP_MOVES.includes(move) ? ['lineup'] : [];
+}
+
+function buildGist({ move, person, positions, echo }: Report): Gist {
+  const hints = person ? getPersonHints(move, person) : [];
   if (move === 'injury') return { hints, echo, person, move };
 
-  const family = familyOf(move);
+  const family = getMoveFamily(move);
   hints.push(...positions.map((position) => `${family} of ${position}`));
   if (RARE_MOVES.includes(move)) hints.push(move);
   return {
@@ -118,12 +145,23 @@ function gistOf({ move, person, positions, echo }: Report): Gist {
   };
 }
 
-/** The signing, trade, injury or other move that a title reports, if it plainly reports one. */
-export function moveGist(all: readonly Term[]): Gist | undefined {
-  const terms = all.filter((term, at) => !isAdjective(term, at, all));
+/** Returns the signing, trade, injury or other move that a title plainly reports. */
+export function parseMoveGist(allTerms: readonly Term[]): Gist | undefined {
+  const terms = allTerms.filter((term, index) => !isAdjective(term, index, allTerms));
   const reports = terms
     .filter(({ role, text }) => role === 'move' || (role !== 'plain' && VERBS.has(text)))
-    .flatMap((verb) => reportOf(statementAt(terms, verb)) ?? []);
-  const first = reports.find(({ person }) => person) ?? reports[0];
-  return first && gistOf({ ...first, move: gravestMove(first, reports) });
+    .flatMap((verb) => parseReport(statementAt(terms, verb)) ?? []);
+  const main = reports.find(({ person }) => person) ?? reports[0];
+  if (!main) return undefined;
+
+  // "Herons add receiver depth by signing Okonde" makes its main point before it names the player.
+  const echo = reports
+    .filter(({ move }) => getMoveFamily(move) === getMoveFamily(main.move))
+    .every((report) => report.echo);
+  const gist = buildGist({ ...main, echo, move: gravestMove(main, reports) });
+
+  // A title that quotes speech is the announcement at first, and a separate interview later.
+  const hasSpeech = terms.filter(({ word }) => word.quoted).length >= MIN_SPEECH_TERMS;
+  if (!hasSpeech || !gist.fact || main.move in INJURIES) return gist;
+  return { ...gist, fact: undefined, hints: [gist.fact], echo: true };
 }

@@ -28,7 +28,7 @@ function personMeaning(person: Person): Meaning {
   return { text: person.surname, role: 'person', person };
 }
 
-function isUnknownWord({ role, word }: Term): boolean {
+export function isUnknownWord({ role, word }: Term): boolean {
   return role === 'plain' && word.spelling.capital && !commonWords.has(word.spelling.folded);
 }
 
@@ -133,7 +133,7 @@ export class People {
     if (parts.length === 1)
       person = this.bySurname(parts, capitalCounts && suggested && !continuesName(next));
     else if (parts.length <= (capitalCounts ? MAX_NAME_PARTS : 2) && (sentenceCase || suggested))
-      person = this.learn(parts);
+      person = this.registerPerson(parts);
     return person && termOf(personMeaning(person), word, all.length);
   }
 
@@ -146,9 +146,12 @@ export class People {
     );
   }
 
-  private learn(parts: Term[][]): Person {
+  private registerPerson(parts: Term[][]): Person {
     const [given = '', ...rest] = foldedWords(parts.flat());
-    const person = personOf(given, rest, written(parts));
+    const namesake = this.latestBySurname.get(rest.join(' '));
+    // A short form can be the end of the given name: "Vish" for "Tavish".
+    const isSame = namesake && (namesake.given.endsWith(given) || given.endsWith(namesake.given));
+    const person = isSame ? namesake : personOf(given, rest, written(parts));
     this.names.add([given, ...rest], personMeaning(person));
     return person;
   }

@@ -18,7 +18,7 @@ export interface Statement {
   background: Term[];
 }
 
-function until(terms: Term[], stops: (term: Term, index: number) => boolean): Term[] {
+export function takeUntil(terms: Term[], stops: (term: Term, index: number) => boolean): Term[] {
   const end = terms.findIndex(stops);
   return end < 0 ? terms : terms.slice(0, end);
 }
@@ -42,7 +42,7 @@ export function statementAt(terms: readonly Term[], verb: Term): Statement {
   const inClause = ({ word }: Term): boolean => word.clause === verb.word.clause;
   const [start, at] = [terms.findIndex(inClause), terms.indexOf(verb)];
   const rest = terms.slice(at + 1).filter(inClause);
-  const after = until(rest, (term, index) => beginsBackground(term, rest[index - 1], verb));
+  const after = takeUntil(rest, (term, index) => beginsBackground(term, rest[index - 1], verb));
   return {
     preamble: terms.slice(0, start),
     before: terms.slice(start, at),
@@ -68,24 +68,28 @@ export function isByTeam({ before }: Statement): boolean {
 /** The first person among terms that lead away from a verb, if near enough to it. */
 function nearestPerson(terms: Term[], barriers: string[]): Person | undefined {
   const isOtherMove = ({ role, text }: Term): boolean => role === 'move' && text !== 'injury';
-  const between = until(terms, (term) => term.role === 'person' || isOtherMove(term));
+  const between = takeUntil(terms, (term) => term.role === 'person' || isOtherMove(term));
   return isWordy(between) || hasText(between, ...barriers)
     ? undefined
     : terms[between.length]?.person;
 }
 
-/** The player of "Okonde signs". */
-export function subjectOf({ before, verb, after }: Statement): Person | undefined {
+/** Returns the player of "Okonde signs". */
+export function findSubject({ before, verb, after }: Statement): Person | undefined {
   const backwards = [...before].reverse();
   if (verb.text === 'injury') {
     // "Farraday gives injury update on Okonde" is not about Farraday's injury.
-    const between = until(backwards, ({ role }) => role === 'person');
+    const between = takeUntil(backwards, ({ role }) => role === 'person');
     if (
       hasRole(between, 'verb', ...LOOSE_ROLES) ||
       (hasText(after, 'on') && hasRole(after, 'person'))
     )
       return undefined;
   }
+  // In "Farraday signs two receivers" the subject makes the move.
+  const object = after.find(({ role }) => role !== 'number' && role !== 'description');
+  if (object?.role === 'position' && ['sign', 'release', 'trade', 'draft'].includes(verb.text))
+    return undefined;
   return nearestPerson(backwards, []);
 }
 
@@ -111,23 +115,23 @@ export function headingPerson({ preamble }: Statement): Person | undefined {
   )?.person;
 }
 
-/** Whether it says that something happened, and is no guess, denial, quotation or follow-up. */
+/** Whether the statement asserts an event, and is no guess, denial, quotation or follow-up. */
 export function isFactual({ preamble, before, verb, after }: Statement): boolean {
   if (verb.word.quoted || verb.word.clause.question) return false;
-  const toComma = until(after, followsComma);
+  const toComma = takeUntil(after, followsComma);
   const isSpeaking = before.some(({ person }, at) => person && before[at + 1]?.text === 'on');
   return (
     !isSpeaking &&
     !isWordy(before, 2 * MAX_LOOSE_WORDS) &&
     !hasRole(preamble, 'speculation', 'feature') &&
     !hasText(preamble, 'fantasy', 'predictions', 'preview') &&
-    !hasRole(before, 'speculation', 'hedge', 'denial', 'link', 'commentary') &&
+    !hasRole(before, 'speculation', 'hedge', 'denial', 'link', 'commentary', 'feature') &&
     !hasRole(
-      until(toComma, ({ role }) => role === 'person'),
+      takeUntil(toComma, ({ role }) => role === 'person'),
       'hedge',
     ) &&
     !hasRole(toComma, 'speculation', 'commentary') &&
-    !hasText(toComma, ...MODALS)
+    !hasText(toComma, ...MODALS, 'will')
   );
 }
 
@@ -138,8 +142,11 @@ function runsOn(statement: Statement): boolean {
     role === 'commentary' || word.quoted || word.clause.question;
   if (verb.text === 'injury' && [...preamble, ...after].some(isRemark)) return true;
   if (verb.text !== 'injury' && !verb.word.spelling.folded.endsWith('ing')) return false;
-  const phrase = until(after, followsComma);
-  const toPreposition = until(phrase, ({ text }) => text === 'to' || PREPOSITIONS.includes(text));
+  const phrase = takeUntil(after, followsComma);
+  const toPreposition = takeUntil(
+    phrase,
+    ({ text }) => text === 'to' || PREPOSITIONS.includes(text),
+  );
   return (
     hasText(phrase, 'is', 'was') ||
     (actorOf(statement)?.role === 'person' && isWordy(toPreposition, 1))

@@ -3,10 +3,10 @@ import { PhraseIndex } from '../phraseIndex';
 import type { GroupingContext, Headline } from '../types';
 import { VAGUE_MOVES } from '../vocabulary/moves';
 import { LEAGUE_TEAMS } from '../vocabulary/teams';
-import { gameGist } from './gameGist';
+import { parseGameGist } from './gameGist';
 import type { Gist } from './gist';
 import { termsOf } from './lexicon';
-import { moveGist } from './moveGist';
+import { parseMoveGist } from './moveGist';
 import { withoutOutletSuffix } from './outletSuffix';
 import { People } from './people';
 import { Teams } from './teams';
@@ -42,19 +42,19 @@ function wordSetOf(terms: readonly Term[]): string[] {
   return words;
 }
 
-function readingOf(
+function buildReading(
   headline: Headline,
   time: number,
   terms: Term[],
   ourTeam: string | undefined,
 ): Reading {
-  const game = gameGist(terms, ourTeam);
+  const game = parseGameGist(terms, ourTeam);
   return {
     headline,
     time,
     terms,
     words: wordSetOf(terms),
-    gist: game && !game.echo ? game : (moveGist(terms) ?? game),
+    gist: game && !game.echo ? game : (parseMoveGist(terms) ?? game),
     people: terms.map(({ person }) => person).filter((person) => person !== undefined),
     teams: textsOf(terms, 'team'),
     facets: terms.filter(({ facet, text }) => facet && !VAGUE_MOVES.includes(text)),
@@ -89,7 +89,7 @@ export function readHeadlines(
       const title = withoutOutletSuffix(headline.title.slice(0, MAX_TITLE_LENGTH), outlets);
       const listed = termsOf(splitWords(title), names);
       teams.learnFrom(listed);
-      return readingOf(headline, time, people.markIn(listed), teams.ours);
+      return buildReading(headline, time, people.markIn(listed), teams.ours);
     });
   return { readings, ourTeam: teams.ours };
 }

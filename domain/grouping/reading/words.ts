@@ -85,7 +85,8 @@ export function createWordSplitter(): (title: string) => Word[] {
         clause.question = between.includes('?');
         clause = { question: false, sentenceCase: false };
       }
-      if (between !== ' ' && /['"‘’“”]/.test(between)) quoted = /['"‘“]$/.test(between);
+      if (between !== ' ' && /['"‘’“”]/.test(between))
+        quoted = /['"‘“]$/.test(between) && !spelling.numeric;
       clause.sentenceCase ||= spelling.showsSentenceCase;
 
       words.push({ spelling, gap, clause, quoted });

@@ -3,7 +3,8 @@ import type { Synonyms } from './phrases';
 /** What every outlet publishes about a game. Two of one kind on one game are the same story. */
 export const GAME_PIECES = {
   'how to watch': `how to watch, where to watch, ways to watch, how to stream, how to listen,
-    what channel, what time, tv channel, live stream, start time, kickoff time`,
+    what channel, what time, tv channel, live stream, start time, kickoff time, kick off time,
+    game information, live radio`,
   predictions: 'prediction*, picks, best bet*, who wins, who will win, against the spread',
   odds: 'odds, point spread, betting line*',
 
@@ -11,11 +12,11 @@ export const GAME_PIECES = {
   inactives: 'inactives, inactive players, players inactive, inactive list',
   'depth chart': 'unofficial depth chart',
   'live updates':
-    'live update*, score updates, scores updates, live score*, live blog, live online, game updates',
+    'live update*, score updates, scores updates, live score*, live blog, live online, live coverage, game updates',
   'snap counts': 'snap count*',
   highlights: 'highlights',
   recap: `recap*, final score, box score, game summary, takeaway*, instant analysis, observations,
-    winners and losers, winners losers, what we learned, things learned, things we learned,
+    winners and losers, winners losers, player stats, what we learned, things learned, things we learned,
     good bad, the good the bad, rapid reaction*, instant reaction*, report card, grade, grades, grading, thoughts`,
 } satisfies Synonyms;
 
@@ -23,7 +24,8 @@ export const GAME_PIECES = {
 export const FEATURES: Synonyms = {
   preview: 'preview*',
   film: 'film, film room, film review, film study, all 22, scouting',
-  'what to watch': 'what to watch, things to watch, players to watch, matchups, keys, storylines',
+  'what to watch':
+    'what to watch, things to watch, players to watch, things to know, matchups, keys, storylines',
   'bold predictions': 'bold prediction*',
   props: 'prop, props, parlay*, sgp, promo code*, bonus code*, dfs, touchdown scorer*',
   'power rankings': 'power ranking*',
@@ -42,7 +44,7 @@ export const RESULT_VERBS = {
     upset*, outlast*, dominate*, dismantle*, crush*, demolish*, thrash*, trounce*, blank*, shut* out,
     blow* out, blown out, hold* off, held off, knock* off, roll*, cruise*, survive*, escape*, past,
     overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*, shocks, handle*, take* down,
-    eliminate*, upend*, rally* to beat, hold* on to beat, come* back to beat`,
+    eliminate*, oust*, dethrone*, upend*, rally* to beat, hold* on to beat, come* back to beat`,
   lose: 'lose*, lost, fall*, fell, come* up short, came up short',
   win: 'win*, won, victory, blowout',
 } satisfies Synonyms;
@@ -62,7 +64,9 @@ export const PLAY_WORDS = [
   'fumble',
   'penalty',
   'referee',
+  'quarter',
   'postgame',
+  'press conference',
   'performance',
   'film',
   'recap',

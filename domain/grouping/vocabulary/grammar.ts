@@ -16,6 +16,7 @@ export const HEDGES: Phrases = `may, can, must, need* to, if, whether,
   linked, inquire*, close to, near*, closing in, talks, negotiate*, negotiations, offer*, request*,
   demand*, shop*, chance, chances, option, options, candidate*, target*, favorite to, fear*,
   case for, time to, ways to, reasons to, keys to, how to, call* for, await*, deadline to, lead* to,
+  on verge of, on the verge of, optimism, optimistic, work* to, work* toward, progress*,
   expected to trade, expected to be traded, plan* to trade, will trade, will be traded`;
 
 /** These make a clause guesswork wherever they stand: "Trading Okonde would be a mistake". */
@@ -23,13 +24,13 @@ export const MODALS = ['could', 'should', 'would', 'might'];
 
 /** These make guesswork of their clause and of all that follows. */
 export const SPECULATION: Phrases = `rumor*, rumour*, speculation, buzz, mock, mock draft*, proposal*,
-  propose*, pitch*, idea, ideas, hypothetical, scenario*, predicted, projected, projection*,
-  suggest*, float*, landing spot*, suitor*, destination*`;
+  propose*, pitch*, idea, ideas, hypothetical, scenario*, predict*, projected, projection*,
+  suggest*, float*, landing spot*, suitor*, destination*, trade call*, possibility`;
 
 export const DENIALS: Synonyms = {
   not: `not, no, never, wont, isnt, arent, wasnt, doesnt, dont, didnt, cant, cannot, hasnt, havent,
     wouldnt, shouldnt, couldnt, deny*, refuse*, reject*, fail* to, pass* on, turn* down, shoot* down,
-    fall* through, fell through, called off, void*, rescind*, back* out, false, unsigned`,
+    fall* through, fell through, call* off, refute*, void*, rescind*, back* out, false, unsigned`,
 };
 
 /** What follows one of these is background to the news, not the news. */
@@ -44,11 +45,11 @@ export const COMMENTARY: Phrases = `why, how, what, who, which, where, say*, sai
   defends, thank*, message, statement on, farewell, ask*, believe*, think*, recall*, unpack*,
   mean*, impact*, affect*, shows, proves, fallout, ripple, behind the, inside the, revisit*, remember*,
   look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll, quotes,
-  make* sense, a mistake, blame*, celebrate*`;
+  make* sense, a mistake, excited to, blame*, celebrate*`;
 
 /** These stand between a verb and its player without changing the news. */
 export const DESCRIPTIONS: Phrases = `former, ex, veteran, vet, star, superstar, standout, rookie,
   new, young, longtime, starting, backup, key, top, free agent*, undrafted, year old, time, 2x, 3x,
   legend, great, champion, blockbuster, massive, major, huge, big, stunning, surprise, shock,
   suddenly, abruptly, unexpectedly, finally, another, pro bowler, own, impressive, also, legendary,
-  mutually, shockingly`;
+  mutually, shockingly, both`;

@@ -6,7 +6,7 @@ export const ARRIVALS = {
   join: 'join*, rejoin*, headed to, heading to, reunite* with, reunion with',
   sign: `sign*, signing with, re sign*, re signing with, ink*, extend*, lock* up, re up*, retain*,
     agree* to terms, come* to terms, bring* back, brought back`,
-  trade: 'trade*, acquire*, acquisition, dealt, dealing, swap*',
+  trade: 'trade*, acquire*, acquisition, dealt, dealing, sent to, swap*',
   claim: 'claim*',
   draft: 'draft*, select*, selection, to pick, picked, picking, trade* up, move* up for',
   hire: 'hire*',
@@ -22,7 +22,8 @@ export const INJURIES = {
     miss* the remainder, miss* season, miss* the season, ends season, done for,
     shut* down for`,
   tear: 'torn, tore, ruptures, ruptured, tear* acl, tear* achilles, acl tear, achilles tear',
-  'to reserve': 'on ir, to ir, on injured reserve, to injured reserve, on pup, on nfi',
+  'to reserve':
+    'on ir, to ir, head* to ir, head* to injured reserve, on injured reserve, to injured reserve, on pup, on nfi',
   surgery: 'surgery, procedure',
   hurt: `exit*, carted, stretchered, injures, dislocates, tweaks, aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
     leave* game, left game, questionable to return, doubtful to return, evaluated for`,
@@ -42,9 +43,10 @@ export const INJURIES = {
 
 export const OTHER_MOVES = {
   release: 'release*, waive*, cut*, cut* ties with, let* go',
-  fire: 'fire*, dismiss*, oust*, remove*, relieve*, demote*, out as',
+  fire: 'fire*, dismiss*, ousted, remove*, relieve*, demote*, out as',
   depart: `part* ways, part* with, move* on from, step* down, step* away, resigns, depart*, departure,
-    not return as, wont return as, not returning, is leaving, he leaving`,
+    not return as, wont return as, not returning, is leaving, he leaving, no longer be, no longer coach,
+    decide* to leave, not return next season, wont return next season`,
   retire:
     'retire*, announce* retirement, announce* his retirement, retirement, call* it a career, hang* up',
   activate: 'activate*',
@@ -59,8 +61,9 @@ export const OTHER_MOVES = {
   fine: 'fined, fines',
   eject: 'eject*, ejection, disqualified',
   arrest: 'arrest*, charged with',
-  bench: 'benched, benches, benching',
-  start: 'to start, will start, expected to start, set to start, plan* to start, get* the start',
+  bench: 'bench*',
+  start:
+    'to start, will start, expected to start, set to start, plan* to start, get* the start, new starter, make* first start, make* first nfl start',
   interview: 'interview*, request* to interview, request* interview',
   visit: 'visit*, work* out, workout, tryout',
   die: 'dies, died, dead at, death of, pass* away, passing of, mourn*',
@@ -69,7 +72,7 @@ export const OTHER_MOVES = {
 /** Verbs that are a move only beside another term. */
 export const LIGHT_VERBS = {
   add: 'add*, addition, land*, bring* in, pick* up, get*, nab*, snag*, grab*, keep*',
-  agree: 'agree*, reach*, finalize*, strike*, complete*',
+  agree: 'agree*, reach*, finalize*, strike*, struck, complete*',
   give: 'give*, gave, make*, made, reward*',
   stay: 'stay*, staying put, return*, remain*',
   host: 'host*',
@@ -90,13 +93,14 @@ export const COMBINATIONS: [verb: string, companions: string[], move: string][] 
   ['sign', ['active roster'], 'promote'],
   ['add', ['active roster'], 'promote'],
   ['add', ['visit'], 'visit'],
+  ['add', ['interview'], 'interview'],
   ['add', ['fifth-year option'], 'option taken'],
   ['add', ['extension'], 'sign'],
   ['add', ['contract'], 'join'],
   ['agree', ['extension'], 'sign'],
   ['agree', ['trade'], 'trade'],
   ['agree', ['contract'], 'join'],
-  ['give', ['extension'], 'sign'],
+  ['give', ['extension', 'highest paid'], 'sign'],
   ['stay', ['extension', 'contract'], 'sign'],
   ['leave', ['contract', 'free agency'], 'sign'],
   ['lose', ['free agency'], 'sign'],
@@ -108,11 +112,12 @@ export const COMBINATIONS: [verb: string, companions: string[], move: string][] 
   ['place', ['waivers'], 'release'],
   ['announce', ['retire'], 'retire'],
   ['announce', ['trade'], 'trade'],
-  ['announce', ['sign', 'extension'], 'sign'],
+  ['announce', ['sign', 'extension', 'contract'], 'sign'],
   ['announce', ['hire'], 'hire'],
   ['suffer', ['injury'], 'hurt'],
   ['leave', ['injury'], 'hurt'],
   ['lose', ['for season'], 'out for season'],
+  ['ruled out', ['for season'], 'out for season'],
   ['promote', STAFF, 'hire'],
   ['name', ['weekly award'], 'weekly award'],
   ['win', ['weekly award'], 'weekly award'],
@@ -137,7 +142,7 @@ export const TEAM_VERBS: Record<string, string> = {
 /** After a name, these refer to a move without reporting it: "the Okonde trade". */
 export const NOUN_FORMS: Phrases = `trade, trades, signing, acquisition, addition, release, releases,
   cuts, hire, hires, hiring, fires, firing, claim, claims, draft, selection, tag, retirement,
-  suspension, departure, arrest, ejection, benching, interview, elevates, holdout`;
+  suspension, departure, arrest, ejection, bench, benching, interview, elevates, holdout`;
 
 /** These are made "for" their player: "trade for Okonde". */
 export const MOVES_FOR = [
@@ -150,6 +155,12 @@ export const MOVES_FOR = [
 
 export const DEPARTURES = ['release', 'fire', 'depart'];
 
+/** A free agent who leaves one team and signs with another makes one event. */
+export const TRANSFER_MOVES = ['depart', 'join', 'sign'];
+
+/** The two sides of a change of starter. */
+export const LINEUP_MOVES = ['bench', 'start'];
+
 /** These say too little to differ from another move. */
 export const VAGUE_MOVES = ['join', 'depart', 'injury'];
 
@@ -158,6 +169,8 @@ export const AGREEING_MOVES = [
   ['hurt', 'ruled out'],
   ['tear', 'out for season'],
   ['sign', 'unretire'],
+  ['trade', 'draft'],
+  LINEUP_MOVES,
 ];
 
 /** So seldom made that two reports within hours of each other tell the same one. */
@@ -173,4 +186,4 @@ export const RARE_MOVES = [
 ];
 
 /** Each day's is a story of its own. */
-export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable'];
+export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable', 'ruled out'];

@@ -25,6 +25,7 @@ export const NUMBERS: Synonyms = {
 export const SYNONYMS: Synonyms = {
   contract: 'contract*, deal, deals, pact, agreement',
   extension: 'extension*, contract extension*',
+  'highest paid': 'highest paid',
   'fifth-year option': 'fifth year option*, 5th year option*',
   'salary cap': 'salary cap, cap space, cap room',
   'free agency': 'free agency',
@@ -33,11 +34,14 @@ export const SYNONYMS: Synonyms = {
     'draft pick*, round pick*, round draft pick*, overall pick, rounder*, draft choice*',
   'draft-class':
     'nfl draft, the draft, draft class, draft prospect*, draft profile, draft board, draft day, draft order',
-  'active roster': 'active roster, 53 man roster, 53',
+  'active roster':
+    'active roster, 53 man roster, 53, initial roster, roster cut*, final cuts, cutdown*',
+  'schedule release': 'schedule release, schedule reveal, schedule leak*',
+  'compensatory picks': 'compensatory pick*, compensatory draft pick*, comp pick*',
   'practice squad': 'practice squad',
   'injured reserve': 'injured reserve, ir, pup, physically unable to perform, nfi',
   waivers: 'waivers, waiver wire',
-  'for season': 'for season, for the season, for the year',
+  'for season': 'for season, for the season, for the year, rest of season, rest of the season',
   'weekly award':
     'player of the week, player of week, player of the month, rookie of the week, rookie of the month',
   'yearly award': 'mvp, player of the year, rookie of the year, coach of the year, man of the year',
@@ -56,11 +60,18 @@ export const SYNONYMS: Synonyms = {
   sack: 'sack*',
   fumble: 'fumble*',
   penalty: 'penalty*',
+  quarter: 'quarter, quarters',
   referee: 'referee*, ref, refs, officiating',
   postgame: 'postgame, post game',
+  update: 'update*, status',
   practice: 'practice*',
   performance: 'performance*, outing',
   details: 'details, terms, compensation, breakdown, breaking down, analysis, reactions',
   excited: 'fired up',
   faces: 'take* on',
+  'dealing with': 'dealing with',
+  retort: 'fire* back',
+  'fire sale': 'fire sale',
+  'los angeles': 'los angeles',
+  'new york': 'new york',
 };

@@ -70,6 +70,12 @@ describe('time', () => {
       'Herons sign WR Tavish Okonde',
       'Herons add speedy veteran receiver',
     ],
+    [
+      'a report that quotes speech',
+      2,
+      'Bram Ostrowick retires',
+      'Bram Ostrowick calls it a career: ‘My body told me to stop’',
+    ],
   ])('%s joins for %i hours and no longer', (_what, hours, first, second) => {
     expect(clustered([first, [second, hours * HOUR]])).toEqual(TOGETHER);
     expect(clustered([first, [second, hours * HOUR + 1]])).toEqual(APART);
@@ -120,6 +126,18 @@ describe('reports', () => {
         'Okonde inks two-year deal',
       ]),
     ).toEqual([[0], [1, 2]]);
+  });
+
+  test('a given name and its ending identify one person', () => {
+    expect(
+      clustered(['Herons sign Tavish Okonde', 'Receiver Vish Okonde inks two-year deal']),
+    ).toEqual(TOGETHER);
+  });
+
+  test('a vague title that names no team does not lead later reports', () => {
+    expect(
+      clustered(['Veteran cornerback signs elsewhere', 'Herons add CB Lemuel Strathairne']),
+    ).toEqual(APART);
   });
 
   test('the roster finds a name that capitals cannot', () => {

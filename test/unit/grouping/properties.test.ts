@@ -101,7 +101,7 @@ test('the index finds exactly the sets that comparing every pair finds', () => {
           5 * set.filter((word) => wanted.includes(word)).length >=
           3 * new Set([...set, ...wanted]).size,
       );
-      expect([...index.similarTo(index.rank(wanted)).keys()].sort()).toEqual(similar.sort());
+      expect([...index.findSimilar(index.rank(wanted)).keys()].sort()).toEqual(similar.sort());
     }),
     { ...RUNS, numRuns: 500 },
   );

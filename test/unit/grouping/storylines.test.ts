@@ -49,10 +49,39 @@ describe('finding', () => {
     ]);
   });
 
-  test('an opponent’s injury belongs to the game', () => {
-    expect(outline(['How to watch Herons vs. Bisons', 'Bisons WR Milo Okonde ruled out'])).toEqual([
-      ['game', 'Bisons', [1, 0]],
+  test('a status update belongs to the player even when it names the game', () => {
+    expect(
+      outline([
+        'How to watch Herons vs. Bisons',
+        'Is WR Milo Okonde playing vs. Bisons? Latest update',
+      ]),
+    ).toEqual([
+      ['game', 'Bisons', [0]],
+      ['person', 'Milo Okonde', [1]],
     ]);
+  });
+
+  test('an injury report that names no opponent belongs to the upcoming game', () => {
+    expect(
+      outline(['How to watch Herons vs. Bisons', 'Herons injury report: three starters limited']),
+    ).toEqual([['game', 'Bisons', [1, 0]]]);
+  });
+
+  test('a dismissal, the search and the hire share one storyline', () => {
+    expect(
+      outline([
+        'Herons fire offensive coordinator Mack Dellacorte',
+        'Nine candidates for Herons OC',
+        'Herons interview Jory Blackthistle for offensive coordinator job',
+        'Herons hire Odell Farraday as offensive coordinator',
+      ]),
+    ).toEqual([['person', 'Mack Dellacorte', [3, 2, 1, 0]]]);
+  });
+
+  test('titles on the roster cutdown share one storyline', () => {
+    expect(
+      outline(['Herons announce 53-man roster', 'Biggest surprises of the Herons’ roster cuts']),
+    ).toEqual([['story', '', [1, 0]]]);
   });
 
   test('a story that broke under a surname takes the full name', () => {

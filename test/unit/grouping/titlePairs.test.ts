@@ -60,6 +60,14 @@ const SAME_NEWS = [
     'Herons trade WR Tavish Okonde to Bisons for CB Lemuel Strathairne',
     'Herons acquire slot corner Lemuel Strathairne',
   ],
+  ['Tavish Okonde is not returning to the Herons', 'Bisons sign WR Tavish Okonde'],
+  ['Mack Dellacorte will no longer be Herons coordinator', 'Herons part ways with Mack Dellacorte'],
+  ['Herons bench Dariel Voskuil for Jory Blackthistle', 'Jory Blackthistle will start on Sunday'],
+  ['Herons make Tavish Okonde highest-paid receiver in history', 'Herons extend Tavish Okonde'],
+  ['Dariel Voskuil expected to miss rest of season', 'Herons QB Dariel Voskuil out for the year'],
+  ['Saints add receiver depth by signing Tavish Okonde', 'Tavish Okonde inks one-year deal'],
+  ['Saints vs. Jets live updates: defense rules at halftime', 'Jets-Saints live blog'],
+  ['Saints oust Jets, march on', 'Jets vs. Saints highlights, final score'],
 ] as const;
 
 const DIFFERENT_NEWS = [
@@ -112,6 +120,19 @@ const DIFFERENT_NEWS = [
   ['Herons trade for veteran cornerback', 'Herons trade for veteran receiver'],
   ['Herons player countdown: No. 12', 'Herons player countdown: No. 11'],
   ['Herons rookie profile - Tavish Okonde', 'Herons rookie profile - Jory Blackthistle'],
+  ['Tavish Okonde, Herons making progress on extension', 'Herons extend Tavish Okonde'],
+  ['Herons and Tavish Okonde on verge of new deal', 'Herons, Tavish Okonde agree on new deal'],
+  ['Analyst predicts Herons sign Tavish Okonde', 'Herons sign Tavish Okonde'],
+  ['Herons call off trade for Tavish Okonde', 'Herons trade for Tavish Okonde'],
+  ['Tavish Okonde joins elite company with 1,000th catch', 'Herons extend Tavish Okonde'],
+  ['Saints get encouraging Tavish Okonde update', 'Saints extend Tavish Okonde'],
+  ['Tavish Okonde dealing with sore ankle', 'Herons trade Tavish Okonde'],
+  ['Re-signed WR Tavish Okonde will wear his old number', 'Herons sign Tavish Okonde'],
+  ['Saints vs. Jets', 'Saints vs. Jets inactives'],
+  [
+    'Is Tavish Okonde Playing Today? (Betting Impact for Saints vs. Jets in Week 8)',
+    'Is Jory Blackthistle Playing Today? (Betting Impact for Saints vs. Jets in Week 8)',
+  ],
 ] as const;
 
 describe.each([
