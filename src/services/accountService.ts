@@ -1,5 +1,11 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { doc, onSnapshot, runTransaction, type DocumentSnapshot } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  onSnapshot,
+  runTransaction,
+  type DocumentSnapshot,
+} from 'firebase/firestore';
 import * as v from 'valibot';
 import { UserSchema, type User } from '@domain/accounts/user';
 import { SECOND } from '@domain/time';
@@ -48,6 +54,10 @@ export function saveDisplayName(uid: string, displayName: string): Promise<void>
       { maxAttempts: 1 },
     ),
   );
+}
+
+export function fetchUserDocument(uid: string): Promise<DocumentSnapshot> {
+  return reachBackend(getDocFromServer(doc(appServices().firebase.db, 'users', uid)));
 }
 
 export function requestDeletion(): Promise<void> {

@@ -1,14 +1,27 @@
-import NetInfo from '@react-native-community/netinfo';
-import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
-import { NEWS_STATUS_PATH } from '@domain/news/status';
-import { SECOND } from '@domain/time';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
+import { MINUTE, SECOND } from '@domain/time';
 import { appServices } from '@/platform/appServices';
+import { onForeground, setForegroundTimeout } from './foreground';
+import { withTimeout } from './withTimeout';
 
 /** A request this slow shows the app as offline, though it may still succeed. */
-const HANG_MS = 4 * SECOND;
-const GIVE_UP_MS = 12 * SECOND;
+const SLOW_REQUEST_MS = 4 * SECOND;
+const REQUEST_TIMEOUT_MS = 12 * SECOND;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 2 * SECOND;
 const FIRST_PROBE_MS = SECOND;
 const SLOWEST_PROBE_MS = 10 * SECOND;
+/** After this long in the background, the OS may have closed Firestore's socket without an event. */
+const STALE_STREAM_MS = MINUTE;
+
+/** This document need not exist. It must have no listener, or the SDK would answer from memory. */
+const PROBE_PATH = 'status/connectionProbe';
 
 const NO_ANSWER_CODES = new Set([
   'unavailable',
@@ -17,10 +30,6 @@ const NO_ANSWER_CODES = new Set([
   'functions/deadline-exceeded',
   'auth/network-request-failed',
 ]);
-
-class NoAnswerError extends Error {
-  readonly code = 'deadline-exceeded';
-}
 
 /** The `code` of a Firebase error, such as `permission-denied` or `functions/not-found`. */
 export function errorCode(error: unknown): string {
@@ -57,17 +66,17 @@ function markOnline(): void {
 function markOffline(): void {
   if (!listener) return;
   report(false);
-  nextProbe ??= setTimeout(() => void reconnect(), probeDelay);
+  nextProbe ??= setTimeout(() => void restartNetwork(), probeDelay);
 }
 
 // Firestore keeps a hung stream, and backs off for up to a minute, unless its network is cycled.
-async function reconnect(): Promise<void> {
+async function restartNetwork(): Promise<void> {
   cancelProbe();
   probeDelay = Math.min(probeDelay * 2, SLOWEST_PROBE_MS);
   const { db } = appServices().firebase;
-  await disableNetwork(db);
-  await enableNetwork(db);
-  await probe();
+  // The SDK queues both calls in order, so no query can run between them and fail as offline.
+  await Promise.all([disableNetwork(db), enableNetwork(db)]);
+  await sendProbe();
 }
 
 let check: Promise<void> | undefined;
@@ -75,22 +84,44 @@ let check: Promise<void> | undefined;
 /** After a sign of trouble, finds out whether the backend answers, unless that is in hand. */
 export function checkConnection(): void {
   if (!online) return;
-  check ??= probe().finally(() => (check = undefined));
+  check ??= sendProbe().finally(() => (check = undefined));
 }
 
-async function probe(): Promise<void> {
-  const status = doc(appServices().firebase.db, NEWS_STATUS_PATH);
-  await reachBackend(getDocFromServer(status)).catch(() => undefined);
+interface ListenerMonitor {
+  recordSnapshot(metadata: SnapshotMetadata): void;
+  stop(): void;
 }
 
-/** Bounds a Firestore request in time, and learns from its outcome whether we are online. */
+/**
+ * Checks the connection if a listener's first server snapshot is late, as on a hung stream, or if
+ * it later falls back to the cache. An initial snapshot from the cache is normal.
+ */
+export function createListenerMonitor(): ListenerMonitor {
+  const cancelCheck = setForegroundTimeout(checkConnection, FIRST_SNAPSHOT_TIMEOUT_MS);
+  let hasServerSnapshot = false;
+  return {
+    recordSnapshot({ fromCache }) {
+      if (!fromCache) {
+        hasServerSnapshot = true;
+        cancelCheck();
+      } else if (hasServerSnapshot) {
+        checkConnection();
+      }
+    },
+    stop: cancelCheck,
+  };
+}
+
+async function sendProbe(): Promise<void> {
+  const probeDocument = doc(appServices().firebase.db, PROBE_PATH);
+  await reachBackend(getDocFromServer(probeDocument)).catch(() => undefined);
+}
+
+/** Applies a timeout to a Firestore `request`, and updates the online state from its outcome. */
 export async function reachBackend<T>(request: Promise<T>): Promise<T> {
-  const timers = [setTimeout(() => report(false), HANG_MS)];
-  const giveUp = new Promise<never>((_, reject) => {
-    timers.push(setTimeout(() => reject(new NoAnswerError('No answer.')), GIVE_UP_MS));
-  });
+  const cancelSlowTimer = setForegroundTimeout(() => report(false), SLOW_REQUEST_MS);
   try {
-    const result = await Promise.race([request, giveUp]);
+    const result = await withTimeout(request, REQUEST_TIMEOUT_MS);
     markOnline();
     return result;
   } catch (error) {
@@ -98,19 +129,24 @@ export async function reachBackend<T>(request: Promise<T>): Promise<T> {
     else markOnline();
     throw error;
   } finally {
-    timers.forEach(clearTimeout);
+    cancelSlowTimer();
   }
 }
 
+/** On React Native the Firestore SDK observes neither network changes nor the app's state. */
 export function watchConnection(onChange: (online: boolean) => void): void {
   listener = onChange;
   // Our own backend is the only reachability test that matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  let hadNetwork = true;
-  NetInfo.addEventListener(({ isConnected }) => {
-    const hasNetwork = isConnected !== false;
-    if (!hasNetwork) markOffline();
-    else if (!hadNetwork) void reconnect();
-    hadNetwork = hasNetwork;
+  let previousState: NetInfoState | undefined;
+  NetInfo.addEventListener((state) => {
+    const hasNetworkChanged =
+      previousState && (previousState.isConnected === false || previousState.type !== state.type);
+    if (state.isConnected === false) markOffline();
+    else if (hasNetworkChanged) void restartNetwork();
+    if (state.isConnected !== null) previousState = state;
+  });
+  onForeground((awayMs) => {
+    if (!online || awayMs >= STALE_STREAM_MS) void restartNetwork();
   });
 }

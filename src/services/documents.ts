@@ -1,7 +1,7 @@
 import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import * as v from 'valibot';
 import { appServices } from '@/platform/appServices';
-import { checkConnection } from './connection';
+import { createListenerMonitor } from './connection';
 
 /** The documents that fit the schema, each with its id. A malformed one costs only itself. */
 export function parseDocuments<T>(
@@ -16,21 +16,26 @@ export function parseDocuments<T>(
 }
 
 /**
- * Follows one document, as null while it does not exist or can't be read. It reports only what the
- * server says: offline, Firestore answers from an empty cache, which must never replace ours.
+ * Subscribes to the document at `path`; `onValue` gets null if it is absent or unreadable. Cached
+ * snapshots are ignored, since the SDK's cache can be empty and must not replace the stored copy.
  */
 export function watchDocument<T>(
   path: string,
   schema: v.GenericSchema<unknown, T>,
   onValue: (value: T | null) => void,
 ): () => void {
-  return onSnapshot(
+  const monitor = createListenerMonitor();
+  const unsubscribe = onSnapshot(
     doc(appServices().firebase.db, path),
     { includeMetadataChanges: true },
     (snapshot) => {
-      if (snapshot.metadata.fromCache) checkConnection();
-      else onValue(parseDocuments(schema, [snapshot])[0] ?? null);
+      monitor.recordSnapshot(snapshot.metadata);
+      if (!snapshot.metadata.fromCache) onValue(parseDocuments(schema, [snapshot])[0] ?? null);
     },
     () => onValue(null),
   );
+  return () => {
+    monitor.stop();
+    unsubscribe();
+  };
 }

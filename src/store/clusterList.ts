@@ -14,7 +14,7 @@ export interface ClusterSource {
 }
 
 export interface ClusterList {
-  /** What the server has given, newest first; null until it has answered. */
+  /** Fetched clusters, newest first. Null before the first response and after a failed refresh. */
   loaded: ListPosition[] | null;
   /** `sparse`: a step spent its pages on hidden stories, so the next waits to be asked for. */
   status: 'idle' | 'refreshing' | 'extending' | 'sparse' | 'failed' | 'ended';
@@ -26,14 +26,16 @@ export interface ClusterList {
 /** One list's progress through the server's clusters. */
 export function createClusterList(source: ClusterSource): StoreApi<ClusterList> {
   let lanes: Lane[] = [];
-  let latestStep = 0;
+  let latestRequestId = 0;
 
-  async function gather(
+  async function fetchPages(
+    requestId: number,
     from: Lane[],
     through?: ListPosition,
   ): Promise<{ clusters: Cluster[]; lanes: Lane[]; enough: boolean }> {
     const found = { clusters: [] as Cluster[], lanes: from, enough: false };
     for (let pages = 0; pages < source.maxPages && found.lanes.length > 0; pages++) {
+      if (requestId !== latestRequestId) break;
       const page = await nextPage(found.lanes);
       found.clusters.push(...page.clusters);
       found.lanes = page.lanes;
@@ -45,37 +47,43 @@ export function createClusterList(source: ClusterSource): StoreApi<ClusterList> 
   }
 
   return createStore<ClusterList>((set, get) => {
-    async function step(
+    async function loadClusters(
       status: 'refreshing' | 'extending',
       through?: ListPosition,
     ): Promise<boolean> {
-      const thisStep = ++latestStep;
-      const fresh = status === 'refreshing';
+      const requestId = ++latestRequestId;
+      const isRefresh = status === 'refreshing';
       set({ status });
       try {
-        const found = await gather(fresh ? await source.lanes() : lanes, through);
-        if (thisStep !== latestStep) return true;
+        const found = await fetchPages(
+          requestId,
+          isRefresh ? await source.lanes() : lanes,
+          through,
+        );
+        if (requestId !== latestRequestId) return true;
         lanes = found.lanes;
         source.onLoaded(found.clusters);
         set({
-          loaded: [...(fresh ? [] : (get().loaded ?? [])), ...found.clusters],
+          loaded: [...(isRefresh ? [] : (get().loaded ?? [])), ...found.clusters],
           status: lanes.length === 0 ? 'ended' : found.enough ? 'idle' : 'sparse',
         });
         return true;
       } catch {
-        if (thisStep === latestStep) set({ status: 'failed' });
-        return thisStep !== latestStep;
+        if (requestId !== latestRequestId) return true;
+        // With `loaded` null the list shows cached clusters, and its retry is another refresh.
+        set({ status: 'failed', loaded: isRefresh ? null : get().loaded });
+        return false;
       }
     }
 
     return {
       loaded: null,
       status: 'idle',
-      refresh: (through) => step('refreshing', through),
+      refresh: (through) => loadClusters('refreshing', through),
       loadMore: async () => {
         const { loaded, status } = get();
         if (status === 'refreshing' || status === 'extending' || status === 'ended') return true;
-        return step(loaded ? 'extending' : 'refreshing');
+        return loadClusters(loaded ? 'extending' : 'refreshing');
       },
     };
   });

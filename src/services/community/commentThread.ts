@@ -21,7 +21,7 @@ import {
   type CommentFields,
 } from '@domain/community/comments';
 import { appServices } from '@/platform/appServices';
-import { checkConnection } from '../connection';
+import { createListenerMonitor } from '../connection';
 
 /** A reconnection bills a listener's whole result again, so even the newest have a limit. */
 const LIVE_ARRIVALS = 500;
@@ -72,7 +72,8 @@ function applyChanges(comments: Map<string, Comment>, range: QuerySnapshot, size
  */
 export function watchThread(clusterId: string, onChange: (thread: Thread) => void): ThreadWatch {
   const comments = new Map<string, Comment>();
-  const stops: (() => void)[] = [];
+  const monitor = createListenerMonitor();
+  const stops = [monitor.stop];
   let thread = UNLOADED_THREAD;
   let earliest: QueryDocumentSnapshot | undefined;
 
@@ -88,28 +89,41 @@ export function watchThread(clusterId: string, onChange: (thread: Thread) => voi
     return stop;
   }
 
+  function listenToRange(
+    range: Query,
+    maxSize: number,
+    onLoaded: (snapshot: QuerySnapshot) => void,
+  ): void {
+    let isLoaded = false;
+    listen(range, (snapshot) => {
+      if (isLoaded) {
+        applyChanges(comments, snapshot, maxSize);
+        return publish({});
+      }
+      // The SDK's cache can hold comments that have since been hidden or are outside `range`.
+      if (snapshot.metadata.fromCache) return;
+      isLoaded = true;
+      for (const comment of snapshot.docs.map(toComment)) comments.set(comment.id, comment);
+      onLoaded(snapshot);
+    });
+  }
+
   function listenToPage(end: QueryConstraint): void {
-    let loaded = false;
-    listen(latestVisible(clusterId, THREAD_PAGE_SIZE, end), (page) => {
-      applyChanges(comments, page, THREAD_PAGE_SIZE);
-      if (loaded) return publish({});
-      if (page.metadata.fromCache) return;
-      loaded = true;
+    listenToRange(latestVisible(clusterId, THREAD_PAGE_SIZE, end), THREAD_PAGE_SIZE, (page) => {
       earliest = page.docs[0];
       publish({ status: 'ready', earlier: page.size === THREAD_PAGE_SIZE ? 'available' : 'none' });
     });
   }
 
   function listenToArrivals(...start: QueryConstraint[]): void {
-    listen(latestVisible(clusterId, LIVE_ARRIVALS, ...start), (arrivals) => {
-      applyChanges(comments, arrivals, LIVE_ARRIVALS);
-      publish({});
-    });
+    const arrivals = latestVisible(clusterId, LIVE_ARRIVALS, ...start);
+    listenToRange(arrivals, LIVE_ARRIVALS, () => publish({}));
   }
 
   // The newest comment marks where the pages end and the arrivals begin.
   const stopLooking = listen(latestVisible(clusterId, 1), ({ docs: [newest], metadata }) => {
-    if (metadata.fromCache) return checkConnection();
+    monitor.recordSnapshot(metadata);
+    if (metadata.fromCache) return;
     if (newest) {
       listenToPage(endAt(newest));
       listenToArrivals(startAfter(newest));

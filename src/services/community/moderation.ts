@@ -2,7 +2,7 @@ import { collection, limit, onSnapshot, orderBy, query } from 'firebase/firestor
 import type { Decision, QueueEntry } from '@domain/community/moderation';
 import { appServices } from '@/platform/appServices';
 import { callFunction } from '../callFunction';
-import { checkConnection } from '../connection';
+import { createListenerMonitor } from '../connection';
 
 /** The list refills as decisions are made. */
 const QUEUE_WINDOW = 50;
@@ -14,7 +14,8 @@ export interface Queue {
 
 /** Follows the comments that have waited longest for a moderator. */
 export function watchQueue(onChange: (queue: Queue) => void, onError: () => void): () => void {
-  return onSnapshot(
+  const monitor = createListenerMonitor();
+  const unsubscribe = onSnapshot(
     query(
       collection(appServices().firebase.db, 'moderationQueue'),
       orderBy('queuedAt'),
@@ -22,12 +23,17 @@ export function watchQueue(onChange: (queue: Queue) => void, onError: () => void
     ),
     { includeMetadataChanges: true },
     ({ docs, metadata }) => {
-      if (metadata.fromCache) return checkConnection();
+      monitor.recordSnapshot(metadata);
+      if (metadata.fromCache) return;
       const entries = docs.slice(0, QUEUE_WINDOW).map((entry) => entry.data() as QueueEntry);
       onChange({ entries, hasMore: docs.length > QUEUE_WINDOW });
     },
     onError,
   );
+  return () => {
+    monitor.stop();
+    unsubscribe();
+  };
 }
 
 export function sendDecision(decision: Decision): Promise<void> {

@@ -1,6 +1,6 @@
-import { doc, getDocFromServer, type Timestamp } from 'firebase/firestore';
+import type { Timestamp } from 'firebase/firestore';
 import { suspensionEnd } from '@domain/accounts/user';
-import { appServices } from '@/platform/appServices';
+import { fetchUserDocument } from '../accountService';
 import { reachBackend } from '../connection';
 import { serverTime } from '../serverClock';
 
@@ -9,7 +9,7 @@ import { serverTime } from '../serverClock';
  * refusal can arrive before the news of the suspension does.
  */
 export async function readSuspension(uid: string): Promise<string | null> {
-  const user = await reachBackend(getDocFromServer(doc(appServices().firebase.db, 'users', uid)));
+  const user = await fetchUserDocument(uid);
   const until = user.get('suspendedUntil') as Timestamp | null | undefined;
   if (!until) return null;
   const suspendedUntil = until.toDate().toISOString();

@@ -58,12 +58,14 @@ export function purchaseFlow({ billing, verify, current, keep }: FlowServices): 
     async buy() {
       // The store has been paid already.
       if (heldReceipt()) return check(heldReceipt(), true);
-      await keep({ stage: 'buying' });
+      // An earlier pending payment can still complete, whatever the outcome of this attempt.
+      const wasPending = current()?.stage === 'pending';
+      if (!wasPending) await keep({ stage: 'buying' });
       // A store that fails may still have taken the payment, so the stage stays for `resume`.
       const result = await billing.buy(REMOVE_ADS_PRODUCT).catch(() => null);
       if (!result) return 'failed';
       if (result.status === 'purchased') return check(result.receipt, true);
-      await keep(result.status === 'pending' ? { stage: 'pending' } : null);
+      await keep(wasPending || result.status === 'pending' ? { stage: 'pending' } : null);
       return result.status;
     },
 

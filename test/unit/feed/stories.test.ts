@@ -55,6 +55,13 @@ test('Top is led and ranked by the coverage that is left after blocks', () => {
   expect(leads(blocking('a', 'b', 'c'))).toEqual(['recap', 'grade']);
 });
 
+test('Top omits a muted story from its storyline', () => {
+  const mutedCluster = cluster('muted', { ...from('a', 'b'), topicIds: ['injuries'] });
+  const storylines = [{ id: 'trade', clusters: [mutedCluster, cluster('deal', from('c'))] }];
+  const [topStory] = topStoriesOf(storylines, muting({ topicIds: ['injuries'] }));
+  expect(topStory.timeline.map((story) => story.cluster.id)).toEqual(['deal']);
+});
+
 describe('what is new', () => {
   const arrival = (id, minutesAgo, others = {}) => ({
     ...cluster(id, { minutesAgo }),
@@ -77,6 +84,11 @@ describe('what is new', () => {
     expect(count({ kind: 'latest' }, false)).toBe(2);
     expect(count({ kind: 'latest' }, true)).toBe(3);
     expect(count({ kind: 'topics', topicIds: ['injuries'] }, true)).toBe(1);
+  });
+
+  test('does not count a muted story', () => {
+    const list = { query: { kind: 'latest' }, loaded, ended: false };
+    expect(countNewStories(arrivals, list, muting({ words: ['fresh'] }))).toBe(2);
   });
 
   test('the last visit is marked only below newer stories', () => {

@@ -52,6 +52,18 @@ test('a pending payment stays pending until the store has a receipt', async () =
   expect(await phone.resume(false)).toBe('owned');
 });
 
+test.each([
+  ['is cancelled', async () => ({ status: 'cancelled' })],
+  ['fails', down],
+])('a pending payment is still verified after a second attempt %s', async (_name, buy) => {
+  const phone = device({ stage: 'pending' });
+  phone.billing.buy.mockImplementation(buy);
+  phone.billing.restore.mockResolvedValueOnce(null);
+  await phone.buy();
+  await phone.resume(false);
+  expect(await phone.resume(false)).toBe('owned');
+});
+
 test('a cancelled purchase, and a failed one that took no payment, leave nothing behind', async () => {
   const phone = device();
   phone.billing.buy.mockResolvedValueOnce({ status: 'cancelled' }).mockImplementationOnce(down);
