@@ -14,8 +14,8 @@ import {
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
 import {
+  findHeadingPerson,
   findSubject,
-  headingPerson,
   isByTeam,
   isFactual,
   isMainPoint,
@@ -71,7 +71,7 @@ function parseReport(statement: Statement): Report | undefined {
   const isTransitive = TEAM_VERBS[verb.text] === move && isByTeam(statement);
   const person = isTransitive
     ? object
-    : (object ?? findSubject(statement) ?? headingPerson(statement));
+    : (object ?? findSubject(statement) ?? findHeadingPerson(statement));
   const around = [...before, ...after];
   const isNoun =
     verb.length === 1 &&

@@ -107,12 +107,11 @@ export function objectOf(statement: Statement, takesFor: boolean): Person | unde
   return isReplaced ? undefined : person;
 }
 
-/** The player of "Okonde injury: receiver out for season". */
-export function headingPerson({ preamble }: Statement): Person | undefined {
-  return preamble.find(
-    (term, at) =>
-      term.person && (preamble[at + 1]?.role === 'move' || preamble[at + 1]?.text === 'extension'),
-  )?.person;
+/** Returns the player of "Okonde injury: receiver out for season". */
+export function findHeadingPerson({ preamble }: Statement): Person | undefined {
+  const isHeading = (next: Term | undefined): boolean =>
+    next?.role === 'move' || next?.text === 'extension' || next?.text === 'update';
+  return preamble.find((term, index) => term.person && isHeading(preamble[index + 1]))?.person;
 }
 
 /** Whether the statement asserts an event, and is no guess, denial, quotation or follow-up. */

@@ -3,6 +3,7 @@ import { PhraseIndex } from '../phraseIndex';
 import type { GroupingContext, Headline } from '../types';
 import { VAGUE_MOVES } from '../vocabulary/moves';
 import { LEAGUE_TEAMS } from '../vocabulary/teams';
+import { parseAnnouncementGist } from './announcementGist';
 import { parseGameGist } from './gameGist';
 import type { Gist } from './gist';
 import { termsOf } from './lexicon';
@@ -54,7 +55,8 @@ function buildReading(
     time,
     terms,
     words: wordSetOf(terms),
-    gist: game && !game.echo ? game : (parseMoveGist(terms) ?? game),
+    gist:
+      game && !game.echo ? game : (parseMoveGist(terms) ?? game ?? parseAnnouncementGist(terms)),
     people: terms.map(({ person }) => person).filter((person) => person !== undefined),
     teams: textsOf(terms, 'team'),
     facets: terms.filter(({ facet, text }) => facet && !VAGUE_MOVES.includes(text)),

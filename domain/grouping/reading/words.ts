@@ -34,6 +34,8 @@ export interface Word {
 
 const WORD = /\d\d?[-–]\d\d?(?![\d\p{L}])|[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.]*/gu;
 const SPACED_INITIALS_OR_MILLIONS = /\b([A-Z]\.) (?=[A-Z]\.)|(\d) (m)illion\b/gi;
+/** The year is removed, so that the vocabulary needs only one form of this phrase. */
+const REST_OF_SEASON = /\b(?:rest|remainder) of (?:the )?(?:20\d\d )?season/gi;
 const ABBREVIATIONS = wordSet('vs, jr, sr, st, no, mr, dr, lt, jan, feb, aug, sept, oct, nov, dec');
 /** Title Case leaves words up to this long in lower case too. */
 const LONGEST_MINOR_WORD = 3;
@@ -69,7 +71,9 @@ export function createWordSplitter(): (title: string) => Word[] {
   const spellings = new Map<string, Spelling>();
 
   return (title) => {
-    const text = title.replace(SPACED_INITIALS_OR_MILLIONS, '$1$2$3');
+    const text = title
+      .replace(SPACED_INITIALS_OR_MILLIONS, '$1$2$3')
+      .replace(REST_OF_SEASON, 'Rest of Season');
     const words: Word[] = [];
     let clause: Clause = { question: false, sentenceCase: false };
     let quoted = false;

@@ -25,7 +25,8 @@ export const INJURIES = {
   'to reserve':
     'on ir, to ir, head* to ir, head* to injured reserve, on injured reserve, to injured reserve, on pup, on nfi',
   surgery: 'surgery, procedure',
-  hurt: `exit*, carted, stretchered, injures, dislocates, tweaks, aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
+  hurt: `exit*, carted, stretcher*, ambulance, taken off field, injures, dislocates, tweaks,
+    aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
     leave* game, left game, questionable to return, doubtful to return, evaluated for`,
   'misses practice': `miss* practice, miss* another practice, not practice, not practicing,
     doesnt practice, didnt practice, dont practice, held out of practice, absent from practice, dnp`,
@@ -33,12 +34,12 @@ export const INJURIES = {
     21 day window, to return to practice, for return`,
   'ruled out': `rule* out, inactive, wont play, not play, not playing, not expected to play, sidelined,
     to miss, will miss, expected to miss, will be without, will not have, sit* out, out with, out after,
-    out vs, out against, out for week, out indefinitely`,
+    out vs, out against, out for week, out indefinitely, out sunday, out monday, out thursday`,
   questionable: 'questionable, doubtful, game time decision',
   cleared: `cleared, clear* concussion protocol, clear* protocol, will play, expected to play,
     set to play, good to go`,
   'in protocol': 'in concussion protocol, enter* concussion protocol',
-  injury: 'injury, eye injury, injured, concussion, sprain*, fracture*',
+  injury: 'injury, eye injury, injured, concussion, sprain*, fracture*, week to week',
 } satisfies Synonyms;
 
 export const OTHER_MOVES = {
@@ -52,9 +53,10 @@ export const OTHER_MOVES = {
   activate: 'activate*',
   promote: 'promote*, elevate*, elevation*, call* up',
   tag: 'tag*, franchise tag*, transition tag*',
-  restructure: 'restructure*, rework*, pay cut',
+  restructure: 'restructure*, rework*, re work*, pay cut',
   'option taken': 'exercise*',
   'asks for trade': 'request* trade, request* a trade, trade request, seek* trade, seek* a trade',
+  'not traded': 'wont trade, wont be traded, will not trade, will not be traded, not trading',
   'holds out': 'hold* out, holdout',
   suspend: 'suspend*, suspension, banned',
   reinstate: 'reinstate*',
@@ -80,10 +82,11 @@ export const LIGHT_VERBS = {
   send: 'send*, sent, ship*',
   name: 'name*, tab*, tap*, earn*, voted, elected',
   take: 'take*, took, pick',
-  announce: 'announce*',
+  announce: 'announce*, unveil*',
   suffer: 'suffer*, sustain*',
   leave: 'leave, leaves, left',
   decline: 'decline*',
+  'shut down': 'shut* down',
 } satisfies Synonyms;
 
 const STAFF = Object.keys(STAFF_POSITIONS);
@@ -102,6 +105,7 @@ export const COMBINATIONS: [verb: string, companions: string[], move: string][] 
   ['agree', ['contract'], 'join'],
   ['give', ['extension', 'highest paid'], 'sign'],
   ['stay', ['extension', 'contract'], 'sign'],
+  ['stay', ['season'], 'stay'],
   ['leave', ['contract', 'free agency'], 'sign'],
   ['lose', ['free agency'], 'sign'],
   ['host', ['visit'], 'visit'],
@@ -117,6 +121,7 @@ export const COMBINATIONS: [verb: string, companions: string[], move: string][] 
   ['suffer', ['injury'], 'hurt'],
   ['leave', ['injury'], 'hurt'],
   ['lose', ['for season'], 'out for season'],
+  ['shut down', ['for season'], 'out for season'],
   ['ruled out', ['for season'], 'out for season'],
   ['promote', STAFF, 'hire'],
   ['name', ['weekly award'], 'weekly award'],

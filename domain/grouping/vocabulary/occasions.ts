@@ -1,3 +1,5 @@
+import type { Phrases } from './phrases';
+
 /** Yearly team events that concern no single person or game. Each has a storyline. */
 export const OCCASIONS = ['active roster', 'schedule release', 'compensatory picks'];
 
@@ -11,3 +13,16 @@ export const SENIOR_POSITIONS = [
 
 /** Beside one of `SENIOR_POSITIONS`, these terms refer to its vacancy. */
 export const VACANCY_TERMS = ['search', 'candidate', 'interview', 'job', 'hire', 'fire', 'depart'];
+
+/** What every team announces each year. */
+export const ANNOUNCEMENTS = [
+  'active roster',
+  'compensatory picks',
+  'schedule',
+  'coaching staff',
+  'uniforms',
+  'captains',
+];
+
+export const ANNOUNCEMENT_VERBS: Phrases =
+  'announce*, unveil*, reveal*, released, finalize*, confirm*, set, sets, awarded, receive*';

@@ -18,7 +18,7 @@ export const PLAYER_POSITIONS: Synonyms = {
   'tight end': 'tight end*, te, tes',
   'offensive line': `offensive line, offensive lineman, offensive linemen, o line, o lineman, ol,
     offensive tackle*, left tackle, right tackle, swing tackle, ot, lt, rt, t,
-    guard, guards, g, og, lg, rg, center, c`,
+    offensive guard, guard, guards, g, og, lg, rg, center, c`,
   'defensive line': `defensive line, defensive lineman, defensive linemen, d line, dl,
     defensive tackle*, nose tackle, dt, dts, nt`,
   'edge rusher': `edge rusher*, edge defender, edge, pass rusher*, pass rush, defensive end*, de,

@@ -36,12 +36,17 @@ export const SYNONYMS: Synonyms = {
     'nfl draft, the draft, draft class, draft prospect*, draft profile, draft board, draft day, draft order',
   'active roster':
     'active roster, 53 man roster, 53, initial roster, roster cut*, final cuts, cutdown*',
+  schedule: 'schedule',
+  'preseason schedule': 'preseason schedule',
+  'coaching staff': 'coaching staff',
+  uniforms: 'uniform*',
+  captains: 'captains',
   'schedule release': 'schedule release, schedule reveal, schedule leak*',
   'compensatory picks': 'compensatory pick*, compensatory draft pick*, comp pick*',
   'practice squad': 'practice squad',
   'injured reserve': 'injured reserve, ir, pup, physically unable to perform, nfi',
   waivers: 'waivers, waiver wire',
-  'for season': 'for season, for the season, for the year, rest of season, rest of the season',
+  'for season': 'for season, for the season, for the year, rest of season',
   'weekly award':
     'player of the week, player of week, player of the month, rookie of the week, rookie of the month',
   'yearly award': 'mvp, player of the year, rookie of the year, coach of the year, man of the year',

@@ -68,6 +68,17 @@ const SAME_NEWS = [
   ['Saints add receiver depth by signing Tavish Okonde', 'Tavish Okonde inks one-year deal'],
   ['Saints vs. Jets live updates: defense rules at halftime', 'Jets-Saints live blog'],
   ['Saints oust Jets, march on', 'Jets vs. Saints highlights, final score'],
+  ['Saints unveil new uniforms', 'Saints reveal refreshed uniform and logo in launch video'],
+  ['Saints awarded four compensatory picks', 'Saints receive 4 comp picks for next month’s draft'],
+  ['Herons won’t trade Tavish Okonde', 'Sources: Tavish Okonde will not be traded by deadline'],
+  [
+    'Herons shut down Dariel Voskuil for remainder of 2030 season',
+    'Dariel Voskuil out for the year',
+  ],
+  [
+    'Bram Ostrowick to return for 14th season',
+    'Bram Ostrowick is returning to Port Alder for one more season',
+  ],
 ] as const;
 
 const DIFFERENT_NEWS = [
@@ -133,6 +144,9 @@ const DIFFERENT_NEWS = [
     'Is Tavish Okonde Playing Today? (Betting Impact for Saints vs. Jets in Week 8)',
     'Is Jory Blackthistle Playing Today? (Betting Impact for Saints vs. Jets in Week 8)',
   ],
+  ['Herons won’t trade Tavish Okonde', 'Herons trade Tavish Okonde'],
+  ['Herons will not trade Tavish Okonde', 'Herons will trade Tavish Okonde'],
+  ['Saints to reveal uniforms on Thursday', 'Saints unveil new uniforms'],
 ] as const;
 
 describe.each([
