@@ -2,11 +2,13 @@ import { couldBeSamePerson, isUnknownWord } from './reading/people';
 import { hasRole, type Person, type Role, type Term, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { AGREEING_MOVES, LINEUP_MOVES, VAGUE_MOVES } from './vocabulary/moves';
+import { CALENDAR_TERMS } from './vocabulary/occasions';
 
 /** Titles that share less than this of their other words have only their names in common. */
 const MIN_SHARE_BEYOND_NAMES = 1 / 3;
 const SWAP_MOVES = ['trade', ...LINEUP_MOVES];
 const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
+const NAMING_FACETS = ['week', 'year', 'phase'];
 
 function hasOwn(facet: string, { facets }: Reading, other: Reading): boolean {
   return facets.some(
@@ -39,15 +41,17 @@ function isDoubtful({ terms }: Reading): boolean {
   return hasRole(terms, 'hedge', 'speculation') || terms.some(({ word }) => word.clause.question);
 }
 
-/** The words that say who and which game, and not what happened. */
-function namingWords({ role, text, facet, person }: Term): string[] {
+/** Returns the words of `term` that identify a person, a game or a time of year, and no event. */
+function getNameWords({ role, text, facet = '', person }: Term): string[] {
+  if (person) return person.stems;
   const isName =
-    NAMING_ROLES.includes(role) || facet === 'week' || text === 'game' || text === 'primetime';
-  return person?.stems ?? (isName ? [text] : []);
+    NAMING_ROLES.includes(role) || NAMING_FACETS.includes(facet) || CALENDAR_TERMS.includes(text);
+  if (!isName) return [];
+  return role === 'known' ? text.split(' ') : [text];
 }
 
 function shareOnlyNames(a: Reading, b: Reading): boolean {
-  const nameWords = [...a.terms, ...b.terms].flatMap(namingWords);
+  const nameWords = [...a.terms, ...b.terms].flatMap(getNameWords);
   const wordsA = a.words.filter((word) => !nameWords.includes(word));
   const wordsB = b.words.filter((word) => !nameWords.includes(word));
   const sharedCount = wordsA.filter((word) => wordsB.includes(word)).length;

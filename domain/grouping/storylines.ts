@@ -5,6 +5,7 @@ import { hasText } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { findSubjects, type Subject, type Subjects } from './subjects';
 import type { HeadlineCluster, StorylineOf } from './types';
+import { ROUTINE_MOVES } from './vocabulary/moves';
 import { VACANCY_TERMS } from './vocabulary/occasions';
 
 /** A storyline ends when nothing has joined it for this long. */
@@ -53,7 +54,7 @@ class OpenStorylines<C extends HeadlineCluster> {
       (vacancy && this.findActive(vacancy)) ??
       this.createStoryline(subject.kind, subject.name);
 
-    storyline.hasNews = true;
+    storyline.hasNews ||= !!gist?.fact && !ROUTINE_MOVES.includes(gist.move ?? '');
     this.bySubject.set(subject.key, storyline);
     if (vacancy) this.bySubject.set(vacancy.key, storyline);
     for (const cue of getReportCues(reading, this.ourTeam)) this.registerCue(cue, storyline);

@@ -64,11 +64,22 @@ function speaksOfGame(terms: readonly Term[]): boolean {
   );
 }
 
+/** Returns the pairs of teams written as "Herons vs. Bisons" or "Herons-Bisons". */
+function findMatchups(terms: readonly Term[]): string[][] {
+  return terms.flatMap((right, index) => {
+    const isVersus = terms[index - 1]?.text === 'vs';
+    if (!isVersus && right.word.gap !== 'hyphen') return [];
+    const left = terms[index - (isVersus ? 2 : 1)];
+    return left?.role === 'team' && right.role === 'team' ? [[left.text, right.text]] : [];
+  });
+}
+
 function findOpponent({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {
+  if (hasText(terms, 'trade', 'deadline', 'power rankings')) return undefined;
   const otherTeams = teams.filter((team) => team !== ourTeam);
-  if (otherTeams.length > 1 || hasText(terms, 'trade', 'deadline', 'power rankings'))
-    return undefined;
-  return otherTeams[0];
+  if (otherTeams.length <= 1) return otherTeams[0];
+  const ourMatchup = findMatchups(terms).find((pair) => pair.some((team) => team === ourTeam));
+  return ourMatchup?.find((team) => team !== ourTeam);
 }
 
 function findOccasion({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {

@@ -1,6 +1,6 @@
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
-import { PREPOSITIONS, statementAt } from './statement';
+import { PREPOSITIONS, statementAt, takeUntil } from './statement';
 import { hasRole, hasText, type Term, textsOf } from './terms';
 
 export const RESULT = 'recap';
@@ -91,6 +91,15 @@ export function parseGameGist(
   if (!piece || (piece === 'highlights' && hasText(terms, RESULT))) return resultGist(terms, game);
   if (hasText(terms, 'trade', 'draft-class')) return undefined;
   if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person', 'commentary')) return undefined;
+  // "Okonde odds and picks" and "Okonde among inactives" are about the player.
+  if (
+    piece !== LIVE &&
+    hasRole(
+      takeUntil(terms, ({ role }) => role === 'piece'),
+      'person',
+    )
+  )
+    return undefined;
 
   // These two come out at a set hour, so a title need not name the opponent.
   const hints = piece === 'injury report' || piece === 'inactives' ? [piece] : [];

@@ -52,8 +52,10 @@ function findMove(statement: Statement): string | undefined {
   // These two verbs need a team as their object: "Okonde joins elite company" is no move.
   if (verb.text === 'join' || verb.text === 'leave') {
     const object = takeUntil(after, ({ text }) => PREPOSITIONS.includes(text));
-    // A one-word object is assumed to be a team that is not in the vocabulary.
-    const isTeam = hasRole(object, 'team') || (object.length === 1 && object[0]?.length === 1);
+    // A one-word object of "join" is assumed to be a team that is not in the vocabulary.
+    const isTeam =
+      hasRole(object, 'team') ||
+      (verb.text === 'join' && object.length === 1 && object[0]?.length === 1);
     if (!isTeam || hasText([...before, ...after], 'game', 'practice', 'injury')) return undefined;
     return verb.text === 'join' ? 'join' : 'depart';
   }
@@ -93,7 +95,11 @@ function parseReport(statement: Statement): Report | undefined {
   if (!person && positions.length === 0 && !isTeaser) return undefined;
 
   const isReference = person ? isNoun : !hasRole(around, 'team');
-  return { move, person, positions, echo: isReference || !isMainPoint(statement) };
+  const echo = isReference || !isMainPoint(statement);
+  // "Farraday stunned by trade for Okonde" is an article on Farraday's opinion.
+  if (echo && !(move in INJURIES) && before.some((term) => term.person && term.person !== person))
+    return undefined;
+  return { move, person, positions, echo };
 }
 
 /** "Retired" in "work out retired QB Okonde" is no move. */
@@ -160,8 +166,10 @@ export function parseMoveGist(allTerms: readonly Term[]): Gist | undefined {
     .every((report) => report.echo);
   const gist = buildGist({ ...main, echo, move: gravestMove(main, reports) });
 
-  // A title that quotes speech is the announcement at first, and a separate interview later.
+  // A quotation or a passing mention repeats the news only while it is recent, so its fact becomes
+  // a hint. Grades and analyses keep their fact.
   const hasSpeech = terms.filter(({ word }) => word.quoted).length >= MIN_SPEECH_TERMS;
-  if (!hasSpeech || !gist.fact || main.move in INJURIES) return gist;
-  return { ...gist, fact: undefined, hints: [gist.fact], echo: true };
+  const isMention = echo && !hasText(terms, 'recap', 'details');
+  if (!(hasSpeech || isMention) || !gist.fact || main.move in INJURIES) return gist;
+  return { ...gist, fact: undefined, hints: [gist.fact, ...gist.hints], echo: true };
 }

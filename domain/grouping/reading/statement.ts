@@ -18,9 +18,12 @@ export interface Statement {
   background: Term[];
 }
 
-export function takeUntil(terms: Term[], stops: (term: Term, index: number) => boolean): Term[] {
-  const end = terms.findIndex(stops);
-  return end < 0 ? terms : terms.slice(0, end);
+export function takeUntil(
+  terms: readonly Term[],
+  predicate: (term: Term, index: number) => boolean,
+): Term[] {
+  const end = terms.findIndex(predicate);
+  return terms.slice(0, end < 0 ? terms.length : end);
 }
 
 function isWordy(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {

@@ -5,19 +5,21 @@ export const GAME_PIECES = {
   'how to watch': `how to watch, where to watch, ways to watch, how to stream, how to listen,
     what channel, what time, tv channel, live stream, start time, kickoff time, kick off time,
     game information, live radio`,
+  'kickoff change': 'flexed, schedule change, game moved, new time, time change',
   predictions: 'prediction*, picks, best bet*, who wins, who will win, against the spread',
   odds: 'odds, point spread, betting line*',
 
   'injury report': 'injury report*, practice report, injury designations',
   inactives: 'inactives, inactive players, players inactive, inactive list',
   'depth chart': 'unofficial depth chart',
-  'live updates':
-    'live update*, score updates, scores updates, live score*, live blog, live online, live coverage, game updates',
+  'live updates': `live update*, score updates, scores updates, live score*, live blog,
+    live online, live coverage, game updates`,
   'snap counts': 'snap count*',
   highlights: 'highlights',
   recap: `recap*, final score, box score, game summary, takeaway*, instant analysis, observations,
-    winners and losers, winners losers, player stats, what we learned, things learned, things we learned,
-    good bad, the good the bad, rapid reaction*, instant reaction*, report card, grade, grades, grading, thoughts`,
+    winners and losers, winners losers, player stats, what we learned, things learned,
+    things we learned, good bad, the good the bad, rapid reaction*, instant reaction*,
+    report card, grade, grades, grading, thoughts`,
 } satisfies Synonyms;
 
 /** Regular features, each outlet's own work. They are never reduced to a game and a kind. */
@@ -40,11 +42,12 @@ export const FEATURES: Synonyms = {
 
 /** Between two teams, these give a result. */
 export const RESULT_VERBS = {
-  beat: `beat*, defeat*, tops, topped, topple*, rout*, edges, edged, down, downs, stun, stuns, stunned,
-    upset*, outlast*, dominate*, dismantle*, crush*, demolish*, thrash*, trounce*, blank*, shut* out,
-    blow* out, blown out, hold* off, held off, knock* off, roll*, cruise*, survive*, escape*, past,
-    overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*, shocks, handle*, take* down,
-    eliminate*, oust*, dethrone*, upend*, rally* to beat, hold* on to beat, come* back to beat`,
+  beat: `beat*, defeat*, tops, topped, topple*, rout*, edges, edged, down, downs, stun, stuns,
+    stunned, upset*, outlast*, dominate*, dismantle*, crush*, demolish*, thrash*, trounce*,
+    blank*, shut* out, blow* out, blown out, hold* off, held off, knock* off, roll*, cruise*,
+    survive*, escape*, past, overcome*, overpower*, overwhelm*, sweep*, hammer*, pound*, stifle*,
+    shocks, handle*, take* down, eliminate*, oust*, dethrone*, upend*, rally* to beat,
+    hold* on to beat, come* back to beat`,
   lose: 'lose*, lost, fall*, fell, come* up short, came up short',
   win: 'win*, won, victory, blowout',
 } satisfies Synonyms;

@@ -9,15 +9,16 @@ export const FILLER: Phrases = `a, an, the, and, or, of, to, in, on, at, by, for
   expected to, set to, plan* to, intend* to`;
 
 /** What follows one of these has not happened. */
-export const HEDGES: Phrases = `may, can, must, need* to, if, whether,
-  likely, unlikely, possible, possibly, potential, potentially, perhaps, maybe, almost, nearly,
-  explore*, consider*, contemplate*, mull*, weigh*, eye*, eyeing, pursue*, seek*, want*, hope*,
-  hopeful, try*, look* to, aim* to, urge*, push* for, open to, willing to, interest, interested,
-  linked, inquire*, close to, near*, closing in, talks, negotiate*, negotiations, offer*, request*,
-  demand*, shop*, chance, chances, option, options, candidate*, target*, favorite to, fear*,
-  case for, time to, ways to, reasons to, keys to, how to, call* for, await*, deadline to, lead* to,
-  on verge of, on the verge of, optimism, optimistic, work* to, work* toward, progress*,
-  expected to trade, expected to be traded, plan* to trade, will trade, will be traded`;
+export const HEDGES: Phrases = `may, can, must, need* to, if, whether, likely, unlikely, possible,
+  possibly, potential, potentially, perhaps, maybe, almost, nearly, explore*, consider*,
+  contemplate*, mull*, weigh*, eye*, eyeing, pursue*, seek*, want*, hope*, hopeful, try*,
+  look* to, aim* to, urge*, push* for, open to, willing to, interest, interested, linked,
+  inquire*, close to, near*, closing in, talks, negotiate*, negotiations, offer*, request*,
+  demand*, shop*, hold* off on, chance, chances, option, options, candidate*, target*,
+  favorite to, fear*, case for, time to, ways to, reasons to, keys to, how to, call* for, await*,
+  deadline to, lead* to, on verge of, on the verge of, optimism, optimistic, work* to,
+  work* toward, progress*, expected to trade, expected to be traded, plan* to trade, will trade,
+  will be traded`;
 
 /** These make a clause guesswork wherever they stand: "Trading Okonde would be a mistake". */
 export const MODALS = ['could', 'should', 'would', 'might'];
@@ -28,9 +29,10 @@ export const SPECULATION: Phrases = `rumor*, rumour*, speculation, buzz, mock, m
   suggest*, float*, landing spot*, suitor*, destination*, trade call*, possibility`;
 
 export const DENIALS: Synonyms = {
-  not: `not, no, never, wont, isnt, arent, wasnt, doesnt, dont, didnt, cant, cannot, hasnt, havent,
-    wouldnt, shouldnt, couldnt, deny*, refuse*, reject*, fail* to, pass* on, turn* down, shoot* down,
-    fall* through, fell through, call* off, refute*, void*, rescind*, back* out, false, unsigned`,
+  not: `not, no, never, wont, isnt, arent, wasnt, doesnt, dont, didnt, cant, cannot, hasnt,
+    havent, wouldnt, shouldnt, couldnt, deny*, refuse*, reject*, fail* to, pass* on, turn* down,
+    shoot* down, fall* through, fell through, call* off, cancel*, nix*, scrap*, refute*, void*,
+    rescind*, back* out, false, unsigned`,
 };
 
 /** What follows one of these is background to the news, not the news. */
@@ -43,9 +45,9 @@ export const COMMENTARY: Phrases = `why, how, what, who, which, where, say*, sai
   talk, speak*, spoke, discuss*, explain*, react, reacts, reacted, respond*, response, address*,
   comment*, weigh* in, open* up, reflect*, admit*, reveal*, share*, praise*, rip*, slam*, blast*,
   defends, thank*, message, statement on, farewell, ask*, believe*, think*, recall*, unpack*,
-  mean*, impact*, affect*, shows, proves, fallout, ripple, behind the, inside the, revisit*, remember*,
-  look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll, quotes,
-  make* sense, a mistake, excited to, blame*, celebrate*`;
+  mean*, impact*, affect*, shows, proves, fallout, ripple, behind the, inside the, revisit*,
+  remember*, look* back, regret*, welcome*, fan, fans, fantasy, podcast, mailbag, survey, poll,
+  quotes, make* sense, a mistake, excited to, blame*, celebrate*`;
 
 /** These stand between a verb and its player without changing the news. */
 export const DESCRIPTIONS: Phrases = `former, ex, veteran, vet, star, superstar, standout, rookie,

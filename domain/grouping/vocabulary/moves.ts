@@ -15,15 +15,15 @@ export const ARRIVALS = {
 
 /** The stages of an injury, gravest first. `injury` does not say which. */
 export const INJURIES = {
-  'out for season': `season ending, out for season, out for the season, out for year, out for the year,
-    done for season, done for the season, done for the year, lost for season, lost for the season,
-    season is over, season over, out for remainder, out for the remainder, out for rest,
-    out for the rest, out rest of, miss* rest of, miss* the rest of, miss* remainder,
-    miss* the remainder, miss* season, miss* the season, ends season, done for,
+  'out for season': `season ending, out for season, out for the season, out for year,
+    out for the year, done for season, done for the season, done for the year, lost for season,
+    lost for the season, season is over, season over, out for remainder, out for the remainder,
+    out for rest, out for the rest, out rest of, miss* rest of, miss* the rest of,
+    miss* remainder, miss* the remainder, miss* season, miss* the season, ends season, done for,
     shut* down for`,
   tear: 'torn, tore, ruptures, ruptured, tear* acl, tear* achilles, acl tear, achilles tear',
-  'to reserve':
-    'on ir, to ir, head* to ir, head* to injured reserve, on injured reserve, to injured reserve, on pup, on nfi',
+  'to reserve': `on ir, to ir, head* to ir, head* to injured reserve, on injured reserve,
+    to injured reserve, on pup, on nfi`,
   surgery: 'surgery, procedure',
   hurt: `exit*, carted, stretcher*, ambulance, taken off field, injures, dislocates, tweaks,
     aggravates, hurt, goes down, went down, limp* off, helped off, knocked out,
@@ -32,9 +32,10 @@ export const INJURIES = {
     doesnt practice, didnt practice, dont practice, held out of practice, absent from practice, dnp`,
   'returns to practice': `return* to practice, back at practice, back to practice, practice window,
     21 day window, to return to practice, for return`,
-  'ruled out': `rule* out, inactive, wont play, not play, not playing, not expected to play, sidelined,
-    to miss, will miss, expected to miss, will be without, will not have, sit* out, out with, out after,
-    out vs, out against, out for week, out indefinitely, out sunday, out monday, out thursday`,
+  'ruled out': `rule* out, inactive, wont play, not play, not playing, not expected to play,
+    sidelined, to miss, will miss, expected to miss, will be without, will not have, sit* out,
+    out with, out after, out vs, out against, out for week, out indefinitely, out sunday,
+    out monday, out thursday`,
   questionable: 'questionable, doubtful, game time decision',
   cleared: `cleared, clear* concussion protocol, clear* protocol, will play, expected to play,
     set to play, good to go`,
@@ -45,9 +46,9 @@ export const INJURIES = {
 export const OTHER_MOVES = {
   release: 'release*, waive*, cut*, cut* ties with, let* go',
   fire: 'fire*, dismiss*, ousted, remove*, relieve*, demote*, out as',
-  depart: `part* ways, part* with, move* on from, step* down, step* away, resigns, depart*, departure,
-    not return as, wont return as, not returning, is leaving, he leaving, no longer be, no longer coach,
-    decide* to leave, not return next season, wont return next season`,
+  depart: `part* ways, part* with, move* on from, step* down, step* away, resigns, depart*,
+    departure, not return as, wont return as, not returning, is leaving, he leaving, no longer be,
+    no longer coach, decide* to leave, not return next season, wont return next season`,
   retire:
     'retire*, announce* retirement, announce* his retirement, retirement, call* it a career, hang* up',
   activate: 'activate*',
@@ -64,8 +65,8 @@ export const OTHER_MOVES = {
   eject: 'eject*, ejection, disqualified',
   arrest: 'arrest*, charged with',
   bench: 'bench*',
-  start:
-    'to start, will start, expected to start, set to start, plan* to start, get* the start, new starter, make* first start, make* first nfl start',
+  start: `to start, will start, expected to start, set to start, plan* to start, get* the start,
+    new starter, make* first start, make* first nfl start`,
   interview: 'interview*, request* to interview, request* interview',
   visit: 'visit*, work* out, workout, tryout',
   die: 'dies, died, dead at, death of, pass* away, passing of, mourn*',
@@ -192,3 +193,13 @@ export const RARE_MOVES = [
 
 /** Each day's is a story of its own. */
 export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable', 'ruled out'];
+
+/** Weekly availability updates, which do not make the player the subject of later titles. */
+export const ROUTINE_MOVES = [
+  'cleared',
+  'questionable',
+  'misses practice',
+  'returns to practice',
+  'activate',
+  'promote',
+];

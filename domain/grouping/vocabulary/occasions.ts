@@ -26,3 +26,13 @@ export const ANNOUNCEMENTS = [
 
 export const ANNOUNCEMENT_VERBS: Phrases =
   'announce*, unveil*, reveal*, released, finalize*, confirm*, set, sets, awarded, receive*';
+
+/** Terms that most titles share at some time of the week or year. */
+export const CALENDAR_TERMS = [
+  'game',
+  'primetime',
+  'wild card',
+  'playoffs',
+  'free agency',
+  'draft-class',
+];

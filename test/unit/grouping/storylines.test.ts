@@ -67,6 +67,25 @@ describe('finding', () => {
     ).toEqual([['game', 'Bisons', [1, 0]]]);
   });
 
+  test('a routine availability update does not take the player’s game titles', () => {
+    expect(
+      outline([
+        'How to watch Herons vs. Bisons',
+        'Herons QB Dariel Voskuil cleared',
+        'Dariel Voskuil throws early touchdown against Bisons',
+      ]),
+    ).toEqual([
+      ['game', 'Bisons', [2, 0]],
+      ['person', 'Dariel Voskuil', [1]],
+    ]);
+  });
+
+  test('a title on several games belongs to our team’s game', () => {
+    expect(
+      outline(['How to watch Herons vs. Bisons', 'Snow forecast for Saints-Jets, Bisons-Herons']),
+    ).toEqual([['game', 'Bisons', [1, 0]]]);
+  });
+
   test('a dismissal, the search and the hire share one storyline', () => {
     expect(
       outline([

@@ -79,6 +79,7 @@ const SAME_NEWS = [
     'Bram Ostrowick to return for 14th season',
     'Bram Ostrowick is returning to Port Alder for one more season',
   ],
+  ['Saints-Jets game flexed', 'Jets vs. Saints moves to new time after league decision'],
 ] as const;
 
 const DIFFERENT_NEWS = [
@@ -147,6 +148,12 @@ const DIFFERENT_NEWS = [
   ['Herons won’t trade Tavish Okonde', 'Herons trade Tavish Okonde'],
   ['Herons will not trade Tavish Okonde', 'Herons will trade Tavish Okonde'],
   ['Saints to reveal uniforms on Thursday', 'Saints unveil new uniforms'],
+  ['Saints cancel trade with Jets', 'Saints trade for Jets WR Tavish Okonde'],
+  [
+    'Odell Farraday baffled by the Saints’ bold trade for Tavish Okonde',
+    'Saints acquire Tavish Okonde',
+  ],
+  ['Dariel Voskuil odds and predictions for Saints vs. Jets', 'Expert picks: who wins Jets-Saints'],
 ] as const;
 
 describe.each([
