@@ -16,7 +16,7 @@ export function urlOf(server: keyof Ports, path = ''): string {
   return `http://${LOOPBACK}:${ports()[server]}${path}`;
 }
 
-/** Sends `body` as JSON, and throws unless the server accepts it. */
+/** Sends `body` as JSON. A non-2xx response throws an error with its `status`. */
 export async function send(method: string, url: string, body?: unknown): Promise<Response> {
   const response = await fetch(url, {
     method,
@@ -25,7 +25,8 @@ export async function send(method: string, url: string, body?: unknown): Promise
     body: JSON.stringify(body),
   });
   if (response.ok) return response;
-  throw new Error(`${method} ${url} answered ${response.status}. ${await response.text()}`);
+  const message = `${method} ${url} returned HTTP ${response.status}: ${await response.text()}`;
+  throw Object.assign(new Error(message), { status: response.status });
 }
 
 /** Calls the stand-in web, such as `standIn('PUT', '/scores/reply', games)`. */

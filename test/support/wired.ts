@@ -6,6 +6,9 @@ import { PROJECT_ID } from '../../dev/ports';
 import { adminApp, database } from '../../functions/src/shared/db';
 import { isRunning, ports, send, standIn, urlOf } from './backend';
 
+const PROJECT_PATH = `/emulator/v1/projects/${PROJECT_ID}`;
+const TRANSACTION_EXPIRY_MS = 120_000;
+
 export function wiredDb(): Firestore {
   // Without the emulators, firebase-admin would turn to the real service.
   ports();
@@ -22,16 +25,31 @@ export async function triggersSettled(): Promise<void> {
   await standIn('POST', '/harness/settled');
 }
 
+/**
+ * A transaction abandoned by a closed client keeps its locks until it expires, and the emulator
+ * returns HTTP 409 meanwhile.
+ */
+async function deleteAllDocuments(): Promise<void> {
+  const deadline = Date.now() + TRANSACTION_EXPIRY_MS;
+  for (;;) {
+    try {
+      await send('DELETE', urlOf('firestore', `${PROJECT_PATH}/databases/(default)/documents`));
+      return;
+    } catch (error) {
+      if ((error as { status?: number }).status !== 409 || Date.now() > deadline) throw error;
+    }
+  }
+}
+
 /** Empties Firestore, Auth and the stand-in web, and leaves no trigger running. */
 export async function wipe(): Promise<void> {
-  const project = `/emulator/v1/projects/${PROJECT_ID}`;
   await triggersSettled();
   // The emulator fires a trigger for each document that it removes, and a trigger may write.
   do {
-    await send('DELETE', urlOf('firestore', `${project}/databases/(default)/documents`));
+    await deleteAllDocuments();
     await triggersSettled();
   } while ((await wiredDb().listCollections()).length > 0);
-  if (isRunning('auth')) await send('DELETE', urlOf('auth', `${project}/accounts`));
+  if (isRunning('auth')) await send('DELETE', urlOf('auth', `${PROJECT_PATH}/accounts`));
   await standIn('POST', '/harness/reset');
 }
 
