@@ -16,10 +16,6 @@ export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): M
   return groups;
 }
 
-export function findMostFrequent<T>(values: readonly T[]): T | undefined {
-  return [...groupBy(values, (value) => value)].sort((a, b) => b[1].length - a[1].length)[0]?.[0];
-}
-
 export function scoreOf(right: number, found: number, wanted: number): PairwiseScore {
   return {
     precision: found ? right / found : 1,

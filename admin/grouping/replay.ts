@@ -2,14 +2,14 @@ import { createGrouper, GROUPING_MEMORY } from '@domain/grouping/grouper';
 import type { GroupingContext, Headline } from '@domain/grouping/types';
 import { compareText } from '@domain/text';
 import { MINUTE } from '@domain/time';
-import { findMostFrequent, groupBy } from './pairwise';
+import { groupBy } from './pairwise';
 
 const POLL_INTERVAL = 10 * MINUTE;
 
 interface Replay<H> {
   /** Each is earliest first. */
   clusters: H[][];
-  /** Each headline is where the poll that brought it put it. */
+  /** Grouped by the storyline id that each headline got in its first poll. */
   storylines: H[][];
 }
 
@@ -41,14 +41,8 @@ export function replayPolls<H extends Headline>(
     }
 
     for (const storyline of grouper.findStorylines([...clusters.values()].filter(isRemembered))) {
-      const members = storyline.clusters.flatMap(({ articles }) => articles);
-      // `storyline.id` changes when its first cluster leaves GROUPING_MEMORY, so a storyline keeps
-      // the id that most of its members already have.
-      const id =
-        findMostFrequent(members.flatMap((member) => storylineIds.get(member) ?? [])) ??
-        storyline.id;
-      for (const headline of members) {
-        if (!storylineIds.has(headline)) storylineIds.set(headline, id);
+      for (const headline of storyline.clusters.flatMap(({ articles }) => articles)) {
+        if (!storylineIds.has(headline)) storylineIds.set(headline, storyline.id);
       }
     }
   }

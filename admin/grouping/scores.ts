@@ -2,7 +2,7 @@ import { isBreaking } from '@domain/grouping/breaking';
 import type { GroupingContext, Headline } from '@domain/grouping/types';
 import { MINUTE } from '@domain/time';
 import type { LabelledHeadline, LabelledPair, PeopleByWindow } from './labelledFiles';
-import { findMostFrequent, groupBy, type PairwiseScore, scoreGroups, scoreOf } from './pairwise';
+import { groupBy, type PairwiseScore, scoreGroups, scoreOf } from './pairwise';
 import { replayPolls } from './replay';
 
 /** Near enough in time for every rule to apply, which is the hardest case for precision. */
@@ -35,7 +35,7 @@ function eventOf({ window, event }: Row): string {
 }
 
 function findMainEvent(cluster: Row[]): string | undefined {
-  return findMostFrequent(cluster.map(eventOf));
+  return [...groupBy(cluster, eventOf)].sort((a, b) => b[1].length - a[1].length)[0]?.[0];
 }
 
 /** Groups each window alone, and scores all of them together. */

@@ -1,15 +1,16 @@
 import { compareText } from '../text';
 import { HOUR } from '../time';
 import { hasGistConflict, hasPositionConflict, hasTitleConflict } from './contradiction';
+import { isWordy } from './reading/statement';
 import type { Reading } from './reading/titles';
 import { type RankedSet, SimilarityIndex } from './similarity';
 import type { HeadlineCluster } from './types';
 
 export const CLUSTER_WINDOW = 48 * HOUR;
-/** Yesterday's injury report is not today's, and a day-old echo has become a story of its own. */
+/** The window for a fact that can recur each day, such as an injury report. */
 const DAILY_WINDOW = 12 * HOUR;
-/** A vague title is taken for a piece of news only while that is fresh. */
-const HINT_WINDOW = 2 * HOUR;
+/** The window for a title that says less or more than the fact. */
+const RECENT_WINDOW = 2 * HOUR;
 
 /** These two bound the work for one title, however many share its fact. */
 const MAX_FIRST_MEMBERS = 6;
@@ -22,11 +23,13 @@ interface OpenCluster {
   firstMembers: Reading[];
   /** The first of its titles to state a fact. */
   report: Reading | undefined;
+  /** The publication time of its latest plain report. */
+  reportedAt: number;
   keys: string[];
 }
 
 function emptyCluster(id: string, startedAt: number): OpenCluster {
-  return { id, startedAt, firstMembers: [], report: undefined, keys: [] };
+  return { id, startedAt, firstMembers: [], report: undefined, reportedAt: startedAt, keys: [] };
 }
 
 function latestFirst(a: OpenCluster, b: OpenCluster): number {
@@ -37,10 +40,14 @@ function isWithin(window: number, cluster: OpenCluster, { time }: Reading): bool
   return Math.abs(time - cluster.startedAt) <= window;
 }
 
-function factWindow({ firstMembers, report }: OpenCluster, { gist }: Reading): number {
-  // A trade that nobody else has reported in half a day was a misread rumour.
-  const isUnconfirmed = firstMembers.length === 1 && report?.gist?.move === 'trade';
-  return isUnconfirmed || gist?.echo || gist?.daily ? DAILY_WINDOW : CLUSTER_WINDOW;
+function isWithinFactWindow(cluster: OpenCluster, reading: Reading): boolean {
+  const { gist, terms, time } = reading;
+  // A title that says more than the fact is a follow-up once the reports have stopped.
+  const hasExtraContent = gist?.echo || (gist?.move && isWordy(terms));
+  if (hasExtraContent && Math.abs(time - cluster.reportedAt) > RECENT_WINDOW) return false;
+  // A trade with no second report within DAILY_WINDOW is assumed to be a misparsed rumour.
+  const isUnconfirmed = cluster.firstMembers.length === 1 && cluster.report?.gist?.move === 'trade';
+  return isWithin(isUnconfirmed || gist?.daily ? DAILY_WINDOW : CLUSTER_WINDOW, cluster, reading);
 }
 
 function matchesGist({ firstMembers: [lead], report }: OpenCluster, reading: Reading): boolean {
@@ -85,6 +92,7 @@ class OpenClusters {
     if (cluster.firstMembers.length < MAX_FIRST_MEMBERS) cluster.firstMembers.push(reading);
     // News must not be buried under a title that did not report it.
     if (!gist || gist.echo || cluster.firstMembers[0]?.gist?.echo !== false) return;
+    cluster.reportedAt = Math.max(cluster.reportedAt, reading.time);
     if (gist.fact) {
       cluster.report ??= reading;
       this.file(cluster, gist.fact);
@@ -96,8 +104,7 @@ class OpenClusters {
     const fact = reading.gist?.fact;
     if (!fact) return undefined;
     return this.filedUnder(fact).find(
-      (cluster) =>
-        isWithin(factWindow(cluster, reading), cluster, reading) && matchesGist(cluster, reading),
+      (cluster) => isWithinFactWindow(cluster, reading) && matchesGist(cluster, reading),
     );
   }
 
@@ -114,7 +121,7 @@ class OpenClusters {
     for (const hint of reading.gist?.hints ?? []) {
       const found = this.filedUnder(hint).find(
         (cluster) =>
-          isWithin(HINT_WINDOW, cluster, reading) &&
+          isWithin(RECENT_WINDOW, cluster, reading) &&
           matchesGist(cluster, reading) &&
           matchesPosition(cluster, reading),
       );

@@ -1,13 +1,17 @@
 import { couldBeSamePerson, isUnknownWord } from './reading/people';
-import { hasRole, type Person, type Role, type Term, textsOf } from './reading/terms';
+import { hasRole, hasText, type Person, type Role, type Term, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { AGREEING_MOVES, LINEUP_MOVES, VAGUE_MOVES } from './vocabulary/moves';
 import { CALENDAR_TERMS } from './vocabulary/occasions';
 
 /** Titles that share less than this of their other words have only their names in common. */
-const MIN_SHARE_BEYOND_NAMES = 1 / 3;
+const MIN_SHARE_BEYOND_NAMES = 1 / 2;
+/** The same minimum for template titles, in which most words are the template's. */
+const MIN_SHARE_IN_TEMPLATE = 0.8;
 const SWAP_MOVES = ['trade', ...LINEUP_MOVES];
 const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
+/** Titles of these recurring article types follow a template. */
+const TEMPLATE_ROLES: Role[] = ['feature', 'piece', 'speculation'];
 const NAMING_FACETS = ['week', 'year', 'phase'];
 
 function hasOwn(facet: string, { facets }: Reading, other: Reading): boolean {
@@ -50,13 +54,16 @@ function getNameWords({ role, text, facet = '', person }: Term): string[] {
   return role === 'known' ? text.split(' ') : [text];
 }
 
-function shareOnlyNames(a: Reading, b: Reading): boolean {
-  const nameWords = [...a.terms, ...b.terms].flatMap(getNameWords);
+/** Whether the titles are similar only by their names or by their template. */
+function hasDifferentContent(a: Reading, b: Reading): boolean {
+  const terms = [...a.terms, ...b.terms];
+  const nameWords = terms.flatMap(getNameWords);
   const wordsA = a.words.filter((word) => !nameWords.includes(word));
   const wordsB = b.words.filter((word) => !nameWords.includes(word));
   const sharedCount = wordsA.filter((word) => wordsB.includes(word)).length;
   const unionCount = wordsA.length + wordsB.length - sharedCount;
-  return sharedCount < unionCount * MIN_SHARE_BEYOND_NAMES;
+  const isTemplate = hasRole(terms, ...TEMPLATE_ROLES) || hasText(terms, 'update');
+  return sharedCount < unionCount * (isTemplate ? MIN_SHARE_IN_TEMPLATE : MIN_SHARE_BEYOND_NAMES);
 }
 
 function movesDiffer(a: string | undefined, b: string | undefined): boolean {
@@ -110,8 +117,8 @@ export function hasTitleConflict(a: Reading, b: Reading): boolean {
     a.facets.some(({ facet = '' }) => differIn(facet, a, b)) ||
     (hasExtraName(a, b) && hasExtraName(b, a)) ||
     hasRole(a.terms, 'denial') !== hasRole(b.terms, 'denial') ||
-    (a.gist?.fact !== b.gist?.fact && isDoubtful(a) !== isDoubtful(b)) ||
+    isDoubtful(a) !== isDoubtful(b) ||
     hasGistConflict(a, b) ||
-    shareOnlyNames(a, b)
+    hasDifferentContent(a, b)
   );
 }

@@ -2,7 +2,6 @@ import { RESULT } from './reading/gameGist';
 import { hasRole, hasText, textsOf } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { LEAGUE_WIDE, PLAY_WORDS } from './vocabulary/games';
-import { RARE_MOVES } from './vocabulary/moves';
 
 const PLAYED_GAME = 'played game';
 const UPCOMING_GAME = 'upcoming game';
@@ -12,7 +11,7 @@ export function getReportCues(
   { terms, gist, teams }: Reading,
   ourTeam: string | undefined,
 ): string[] {
-  // "The trade" never refers to a trade between two other teams.
+  // "The win" never refers to a game between two other teams.
   if (teams.length > 0 && teams.every((team) => team !== ourTeam)) return [];
   if (!gist?.move) {
     const isPlayed = gist?.hints.includes(RESULT) || hasText(terms, 'live updates', 'inactives');
@@ -20,11 +19,7 @@ export function getReportCues(
   }
   const partners = gist.move === 'trade' ? teams.filter((team) => team !== ourTeam) : [];
   const position = gist.person?.position;
-  return [
-    ...partners,
-    ...(RARE_MOVES.includes(gist.move) ? [gist.move] : []),
-    ...(position ? [position] : []),
-  ];
+  return position ? [...partners, position] : partners;
 }
 
 /** Returns the keys to look up for a title that names no subject, the most specific first. */
@@ -36,7 +31,6 @@ export function getLookupCues({ terms, teams }: Reading, ourTeam: string | undef
     if (hasText(terms, ...PLAY_WORDS) || terms.some(({ facet }) => facet === 'score'))
       cues.push(PLAYED_GAME);
   }
-  if (!hasRole(terms, 'person'))
-    cues.push(...textsOf(terms, 'move'), ...textsOf(terms, 'position'));
+  if (!hasRole(terms, 'person')) cues.push(...textsOf(terms, 'position'));
   return cues;
 }

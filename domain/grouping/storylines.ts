@@ -54,10 +54,11 @@ class OpenStorylines<C extends HeadlineCluster> {
       (vacancy && this.findActive(vacancy)) ??
       this.createStoryline(subject.kind, subject.name);
 
-    storyline.hasNews ||= !!gist?.fact && !ROUTINE_MOVES.includes(gist.move ?? '');
+    storyline.hasNews ||= !!gist?.fact && !gist.echo && !ROUTINE_MOVES.includes(gist.move ?? '');
     this.bySubject.set(subject.key, storyline);
     if (vacancy) this.bySubject.set(vacancy.key, storyline);
-    for (const cue of getReportCues(reading, this.ourTeam)) this.registerCue(cue, storyline);
+    for (const cue of getReportCues(reading, this.ourTeam))
+      this.byCue.set(cue, { storyline, until: this.now + CUE_WINDOW });
     return storyline;
   }
 
@@ -89,13 +90,6 @@ class OpenStorylines<C extends HeadlineCluster> {
 
   private findFirstWithNews(people: Subject[]): OpenStoryline<C> | undefined {
     return people.map((person) => this.findActive(person)).find((storyline) => storyline?.hasNews);
-  }
-
-  private registerCue(cue: string, storyline: OpenStoryline<C>): void {
-    // A team plays one game at a time, so a less covered game does not take over "the win".
-    const current = this.findByCue(cue);
-    if (current?.kind === 'game' && current.clusters.length > storyline.clusters.length) return;
-    this.byCue.set(cue, { storyline, until: this.now + CUE_WINDOW });
   }
 
   private findByCue(cue: string): OpenStoryline<C> | undefined {

@@ -48,14 +48,6 @@ function personBesideMove(terms: readonly Term[]): Person | undefined {
     ?.person;
 }
 
-/** In order, but "Farraday on Okonde" is about Okonde. */
-function peopleOf({ terms, people }: Reading): Person[] {
-  if (people.length < 2) return people;
-  const [first, second] = people.map((person) => terms.findIndex((term) => term.person === person));
-  const between = terms.slice(first, second);
-  return hasRole(between, 'commentary') || hasText(between, 'on') ? people.slice(1) : people;
-}
-
 function speaksOfGame(terms: readonly Term[]): boolean {
   return (
     hasText(terms, ...GAME_WORDS) ||
@@ -74,8 +66,18 @@ function findMatchups(terms: readonly Term[]): string[][] {
   });
 }
 
-function findOpponent({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {
-  if (hasText(terms, 'trade', 'deadline', 'power rankings')) return undefined;
+/** Whether a game could be the title's subject, and not only the date of other news. */
+function couldCoverGame(terms: readonly Term[]): boolean {
+  if (hasText(terms, 'trade', 'deadline', 'power rankings')) return false;
+  const isOtherNews = hasRole(terms, 'move') || hasText(terms, 'ahead of', 'before');
+  return !isOtherNews || hasRole(terms, 'piece', 'feature');
+}
+
+function findOpponent(
+  { terms, teams, gist }: Reading,
+  ourTeam: string | undefined,
+): string | undefined {
+  if (!gist?.fact && !couldCoverGame(terms)) return undefined;
   const otherTeams = teams.filter((team) => team !== ourTeam);
   if (otherTeams.length <= 1) return otherTeams[0];
   const ourMatchup = findMatchups(terms).find((pair) => pair.some((team) => team === ourTeam));
@@ -95,7 +97,7 @@ export function findSubjects(reading: Reading, ourTeam: string | undefined): Sub
     ? { kind: 'game', key: opponent, name: opponent }
     : undefined;
   const occasion = findOccasion(reading, ourTeam);
-  const people = peopleOf(reading).map(personSubject);
+  const people = reading.people.map(personSubject);
   const discussed = people.length > 0 ? personBesideMove(terms) : undefined;
   const reportedGame = gist?.fact ? game : undefined;
   const isStatusUpdate = hasText(terms, 'injury', 'update') && !hasRole(terms, 'piece');

@@ -1,19 +1,18 @@
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
-import { PREPOSITIONS, statementAt, takeUntil } from './statement';
+import { isWordy, PREPOSITIONS, statementAt, takeUntil } from './statement';
 import { hasRole, hasText, type Term, textsOf } from './terms';
 
 export const RESULT = 'recap';
-/** Live pages list the channel, the odds and all the rest in their titles. */
 const LIVE = 'live updates';
 /** These may come before a game too, so they tell its result only beside a win or a loss. */
 const LOOSE_RECAPS = wordSet('thoughts, observations, grade*, report');
 const NOT_OF_RESULT = ['preview', 'ahead of', 'before', 'practice', 'contract', 'add'];
-/** With a player named, these are about the player and not the game. */
-const WHOLE_GAME_PIECES = ['highlights', 'odds'];
+/** These accompany any article type, so they do not identify one. */
+const SECONDARY_PIECES = [RESULT, 'highlights', 'odds'];
 
-/** Whether the verb tells, as a fact, that one team beat or lost to another. */
-function statesResult(terms: readonly Term[], verb: Term): boolean {
+/** Whether `verb` asserts that one team beat or lost to another. */
+function isResultStatement(terms: readonly Term[], verb: Term): boolean {
   if (verb.word.clause.question || verb.word.quoted) return false;
   const { preamble, before, after } = statementAt(terms, verb);
   const actor = before.findLast(({ role }) => role !== 'plain' && role !== 'description');
@@ -29,37 +28,40 @@ function statesResult(terms: readonly Term[], verb: Term): boolean {
     opponent?.role === 'team' &&
     !hasRole([...preamble, ...before], 'hedge', 'commentary') &&
     !hasText(before, 'will', 'after', 'before') &&
+    // "Herons lose starter to Bisons" has another object than the game.
+    (verb.text !== 'lose' || hasRole(after.slice(0, 1), 'filler', 'number')) &&
     // In "notes from Herons win over Bisons" it is a noun.
     !(verb.text === 'win' && hasText(before, ...PREPOSITIONS))
   );
 }
 
-/** "27-20", or "Herons 27, Bisons 20". */
-function givesScore(terms: readonly Term[]): boolean {
+/** Matches "27-20" and "Herons 27, Bisons 20". */
+function containsScore(terms: readonly Term[]): boolean {
   const points = terms.filter(
-    ({ role, facet, word }, at) =>
-      role === 'number' && !facet && word.gap === 'space' && terms[at - 1]?.role === 'team',
+    ({ facet, word }, index) =>
+      facet === 'count' && word.gap === 'space' && terms[index - 1]?.role === 'team',
   );
   return points.length === 2 || terms.some(({ facet }) => facet === 'score');
 }
 
-function resultGist(terms: readonly Term[], game: string | undefined): Gist | undefined {
-  const report = { fact: game && `${RESULT} ${game}`, hints: [RESULT], echo: false };
-  const isStated = terms.some((term) => term.role === 'result' && statesResult(terms, term));
-  if (game && isStated) return report;
-  if (hasRole(terms, 'hedge', 'commentary') || hasText(terms, ...NOT_OF_RESULT)) return undefined;
+/** Returns a report if the outcome of `game` is the main point, and an echo if it is only implied. */
+function parseResultGist(terms: readonly Term[], game: string | undefined): Gist | undefined {
+  const report = { fact: `${RESULT} ${game}`, hints: [RESULT], echo: false };
+  if (game && terms.some((term) => term.role === 'result' && isResultStatement(terms, term)))
+    return report;
+  if (hasRole(terms, 'hedge', 'commentary', 'move') || hasText(terms, ...NOT_OF_RESULT))
+    return undefined;
 
   const isDecided = hasText(terms, 'win', 'loss');
-  const hasScore = givesScore(terms) && (isDecided || !hasText(terms, 'lead', 'trail', 'quarter'));
-  const hasOutcome = hasScore || isDecided;
-  const tellsOutcome = game && hasOutcome && !hasText(terms, 'after');
-  if (hasRole(terms, 'move')) return tellsOutcome && hasScore ? report : undefined;
-
+  const hasScore =
+    containsScore(terms) && (isDecided || !hasText(terms, 'lead', 'trail', 'quarter'));
   const recap = terms.find(({ text }) => text === RESULT)?.word.spelling.folded;
-  if (recap) return { ...report, echo: !game || (!hasOutcome && LOOSE_RECAPS.has(recap)) };
-  if (!tellsOutcome || terms.some(({ word }) => word.quoted)) return undefined;
-  if (hasRole(terms, 'person')) return hasScore ? { hints: [RESULT], echo: true } : undefined;
-  return hasScore ? report : { hints: [RESULT], echo: false };
+  const echo = { hints: [RESULT], echo: true };
+  if (recap) return game && (hasScore || isDecided || !LOOSE_RECAPS.has(recap)) ? report : echo;
+  if (!game || terms.some(({ text, word }) => text === 'after' || word.quoted)) return undefined;
+  if (hasRole(terms, 'person')) return hasScore ? echo : undefined;
+  if (hasScore) return report;
+  return isDecided ? echo : undefined;
 }
 
 /** A preview is left to count as the predictions, or the channel, that it gives. */
@@ -84,25 +86,21 @@ export function parseGameGist(
   if (teams.length > 2 || (terms.some(marksOwnWork) && !isLiveGame)) return undefined;
   const game = teams.length === 2 ? teams.sort().join(' ') : undefined;
 
-  const pieces = textsOf(terms, 'piece').filter((piece) => piece !== RESULT);
-  const piece = pieces.includes(LIVE)
-    ? LIVE
-    : (pieces.find((text) => text !== 'odds') ?? pieces[0]);
-  if (!piece || (piece === 'highlights' && hasText(terms, RESULT))) return resultGist(terms, game);
+  const allPieces = textsOf(terms, 'piece');
+  const pieces = allPieces.filter((piece) => !SECONDARY_PIECES.includes(piece));
+  if (pieces.length === 0) {
+    const couldBeResult = allPieces.length === 0 || allPieces.includes(RESULT);
+    return couldBeResult ? parseResultGist(terms, game) : undefined;
+  }
   if (hasText(terms, 'trade', 'draft-class')) return undefined;
-  if (WHOLE_GAME_PIECES.includes(piece) && hasRole(terms, 'person', 'commentary')) return undefined;
   // "Okonde odds and picks" and "Okonde among inactives" are about the player.
-  if (
-    piece !== LIVE &&
-    hasRole(
-      takeUntil(terms, ({ role }) => role === 'piece'),
-      'person',
-    )
-  )
-    return undefined;
+  const prefix = takeUntil(terms, ({ text }) => pieces.includes(text));
+  if (hasRole(prefix, 'person') || isWordy(prefix)) return undefined;
 
+  // A title of several types matches only titles of the same types.
+  const kind = pieces.sort().join();
   // These two come out at a set hour, so a title need not name the opponent.
-  const hints = piece === 'injury report' || piece === 'inactives' ? [piece] : [];
+  const hints = kind === 'injury report' || kind === 'inactives' ? [kind] : [];
   if (!game && hints.length === 0) return undefined;
-  return { fact: game && `${piece} ${game}`, hints, echo: false, daily: piece === 'injury report' };
+  return { fact: game && `${kind} ${game}`, hints, echo: false, daily: kind === 'injury report' };
 }

@@ -29,8 +29,8 @@ const TABLES: Table[] = [
   [FEATURES, 'feature', 'piece'],
   [{ ...PLAYER_POSITIONS, ...STAFF_POSITIONS }, 'position', 'position'],
   [SYNONYMS, 'known'],
-  [NUMBERS, 'number'],
-  [SERIES, 'series'],
+  [NUMBERS, 'number', 'count'],
+  [SERIES, 'series', 'series'],
   ...Object.entries(CONTRASTS).map(([facet, entries]): Table => [entries, 'known', facet]),
   [DENIALS, 'denial'],
   [[HEDGES, ...MODALS].join(), 'hedge'],
@@ -57,20 +57,21 @@ for (const [table, role, facet] of TABLES) {
   }
 }
 
-function unlistedMeaning({ spelling: { folded, stem, numeric } }: Word): Meaning {
+function parseUnlistedWord({ spelling: { folded, stem, numeric } }: Word): Meaning {
   if (!numeric) return { text: stem, role: 'plain' };
   if (/^(?:19|20)\d\d$/.test(folded)) return { text: folded, role: 'number', facet: 'year' };
   const [low = 0, high] = folded
     .split(/[-–]/)
     .map(Number)
     .sort((a, b) => a - b);
-  if (high === undefined || low + high <= GAMES_IN_SEASON) return { text: folded, role: 'number' };
+  if (high === undefined || low + high <= GAMES_IN_SEASON)
+    return { text: folded, role: 'number', facet: 'count' };
   return { text: `${high}-${low}`, role: 'number', facet: 'score' };
 }
 
-/** The number in "Week 6" has the facet "week". */
-function noteSeries(previous: Term | undefined, term: Term): void {
-  if (!previous || term.role !== 'number' || term.facet || term.word.gap !== 'space') return;
+/** Gives the number in "Week 6" the facet "week". */
+function assignSeriesFacet(previous: Term | undefined, term: Term): void {
+  if (!previous || term.facet !== 'count' || term.word.gap !== 'space') return;
   if (previous.role !== 'series' && !alsoNumbered.has(previous.word.spelling.folded)) return;
   if (previous.role === 'denial' || previous.role === 'hedge') {
     previous.role = 'series';
@@ -89,8 +90,8 @@ export function termsOf(words: readonly Word[], names: PhraseIndex<Meaning>): Te
     const name = names.longestAt(folded, at, clauseEnd);
     const listed = vocabulary.longestAt(folded, at, clauseEnd);
     const match = name && name.length >= (listed?.length ?? 0) ? name : listed;
-    const term = termOf(match?.value ?? unlistedMeaning(word), word, match?.length ?? 1);
-    noteSeries(terms.at(-1), term);
+    const term = termOf(match?.value ?? parseUnlistedWord(word), word, match?.length ?? 1);
+    assignSeriesFacet(terms.at(-1), term);
     terms.push(term);
     at += term.length;
   }

@@ -9,7 +9,6 @@ import {
   NOUN_FORMS,
   RARE_MOVES,
   TEAM_VERBS,
-  TRANSFER_MOVES,
 } from '../vocabulary/moves';
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
@@ -18,7 +17,8 @@ import {
   findSubject,
   isByTeam,
   isFactual,
-  isMainPoint,
+  isMainVerb,
+  isWordy,
   objectOf,
   PREPOSITIONS,
   type Statement,
@@ -60,7 +60,10 @@ function findMove(statement: Statement): string | undefined {
     return verb.text === 'join' ? 'join' : 'depart';
   }
   if (verb.role === 'move') return verb.text;
-  const isRosterNews = isByTeam(statement) && !hasText(after, ...NON_ROSTER_TERMS);
+  // The object must be a player: "Herons take lead on Okonde's catch" is no draft pick.
+  const modifiers = takeUntil(after, ({ role }) => role === 'person');
+  const isPlayer = hasRole(modifiers, 'position') || !isWordy(modifiers, 0);
+  const isRosterNews = isByTeam(statement) && isPlayer && !hasText(after, ...NON_ROSTER_TERMS);
   return isRosterNews ? TEAM_VERBS[verb.text] : undefined;
 }
 
@@ -86,20 +89,18 @@ function parseReport(statement: Statement): Report | undefined {
 
   const namedPositions = textsOf(around, 'position');
   // A replacement has the position of the replaced player.
+  const context = hasText(background, 'replacement') ? around : background;
   const impliedPosition =
-    person?.position ??
-    [...around, ...background].find((term) => term.person?.position)?.person?.position;
+    person?.position ?? context.find((term) => term.person?.position)?.person?.position;
   const positions =
     namedPositions.length === 0 && impliedPosition ? [impliedPosition] : namedPositions;
   const isTeaser = RARE_MOVES.includes(move) && !isNoun && before[0]?.role === 'team';
   if (!person && positions.length === 0 && !isTeaser) return undefined;
 
-  const isReference = person ? isNoun : !hasRole(around, 'team');
-  const echo = isReference || !isMainPoint(statement);
-  // "Farraday stunned by trade for Okonde" is an article on Farraday's opinion.
-  if (echo && !(move in INJURIES) && before.some((term) => term.person && term.person !== person))
-    return undefined;
-  return { move, person, positions, echo };
+  // "Herons sign two receivers" is not the report of either signing.
+  const isPlural = after[0]?.role === 'number' && after[1]?.role === 'position';
+  const isReference = person ? isNoun : isPlural || !hasRole(around, 'team');
+  return { move, person, positions, echo: isReference || !isMainVerb(statement) };
 }
 
 /** "Retired" in "work out retired QB Okonde" is no move. */
@@ -130,14 +131,11 @@ function getMoveFamily(move: string): string {
 /** The hint shared by the different moves that can describe one event of `person`. */
 function getPersonHints(move: string, { surname }: Person): string[] {
   if (move in INJURIES) return [`injury ${surname}`];
-  if (TRANSFER_MOVES.includes(move)) return [`transfer ${surname}`];
   return LINEUP_MOVES.includes(move) ? ['lineup'] : [];
 }
 
 function buildGist({ move, person, positions, echo }: Report): Gist {
   const hints = person ? getPersonHints(move, person) : [];
-  if (move === 'injury') return { hints, echo, person, move };
-
   const family = getMoveFamily(move);
   hints.push(...positions.map((position) => `${family} of ${position}`));
   if (RARE_MOVES.includes(move)) hints.push(move);
@@ -151,6 +149,12 @@ function buildGist({ move, person, positions, echo }: Report): Gist {
   };
 }
 
+/** Whether the title has a quotation or a question. */
+function hasRemark(terms: readonly Term[]): boolean {
+  const quotedCount = terms.filter(({ word }) => word.quoted).length;
+  return quotedCount >= MIN_SPEECH_TERMS || terms.some(({ word }) => word.clause.question);
+}
+
 /** Returns the signing, trade, injury or other move that a title plainly reports. */
 export function parseMoveGist(allTerms: readonly Term[]): Gist | undefined {
   const terms = allTerms.filter((term, index) => !isAdjective(term, index, allTerms));
@@ -161,15 +165,19 @@ export function parseMoveGist(allTerms: readonly Term[]): Gist | undefined {
   if (!main) return undefined;
 
   // "Herons add receiver depth by signing Okonde" makes its main point before it names the player.
-  const echo = reports
-    .filter(({ move }) => getMoveFamily(move) === getMoveFamily(main.move))
-    .every((report) => report.echo);
-  const gist = buildGist({ ...main, echo, move: gravestMove(main, reports) });
-
-  // A quotation or a passing mention repeats the news only while it is recent, so its fact becomes
-  // a hint. Grades and analyses keep their fact.
-  const hasSpeech = terms.filter(({ word }) => word.quoted).length >= MIN_SPEECH_TERMS;
-  const isMention = echo && !hasText(terms, 'recap', 'details');
-  if (!(hasSpeech || isMention) || !gist.fact || main.move in INJURIES) return gist;
-  return { ...gist, fact: undefined, hints: [gist.fact, ...gist.hints], echo: true };
+  const echo =
+    hasRemark(terms) ||
+    reports
+      .filter(({ move }) => getMoveFamily(move) === getMoveFamily(main.move))
+      .every((report) => report.echo);
+  const move = gravestMove(main, reports);
+  // An echo must name its player first, and either open with the news or be an analysis of it.
+  const repeatsNews =
+    main.person &&
+    main.person === terms.find(({ person }) => person)?.person &&
+    (hasRole(terms.slice(0, 1), 'team', 'person') || hasText(terms, 'recap', 'details'));
+  // Any other mention, like an injury of no stated stage, identifies only a storyline.
+  return (!echo || repeatsNews) && move !== 'injury'
+    ? buildGist({ ...main, echo, move })
+    : { hints: [], echo: true, person: main.person, move };
 }

@@ -131,16 +131,17 @@ export class People {
 
     let person: Person | undefined;
     if (parts.length === 1)
-      person = this.bySurname(parts, capitalCounts && suggested && !continuesName(next));
+      person = this.findBySurname(parts, capitalCounts && suggested && !continuesName(next));
     else if (parts.length <= (capitalCounts ? MAX_NAME_PARTS : 2) && (sentenceCase || suggested))
       person = this.registerPerson(parts);
     return person && termOf(personMeaning(person), word, all.length);
   }
 
-  private bySurname(parts: Term[][], isSurelyName: boolean): Person | undefined {
+  private findBySurname(parts: Term[][], isSurelyName: boolean): Person | undefined {
     const surname = foldedWords(parts[0]).join(' ');
     const bearer = this.latestBySurname.get(surname);
-    if (bearer || !isSurelyName) return bearer;
+    const isAcronym = written(parts) === written(parts).toUpperCase();
+    if (bearer || !isSurelyName || isAcronym) return bearer;
     return (
       this.latestByGivenName.get(surname) ?? personOf('', foldedWords(parts[0]), written(parts))
     );

@@ -26,7 +26,8 @@ export function takeUntil(
   return terms.slice(0, end < 0 ? terms.length : end);
 }
 
-function isWordy(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {
+/** Whether more than `limit` of `terms` are outside the vocabulary of a plain report. */
+export function isWordy(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {
   return terms.filter(({ role }) => LOOSE_ROLES.includes(role)).length > limit;
 }
 
@@ -137,26 +138,22 @@ export function isFactual({ preamble, before, verb, after }: Statement): boolean
   );
 }
 
-/** In "Okonde joining the Herons ruins the party", the point is what comes after the move. */
-function runsOn(statement: Statement): boolean {
-  const { preamble, verb, after } = statement;
-  const isRemark = ({ role, word }: Term): boolean =>
-    role === 'commentary' || word.quoted || word.clause.question;
-  if (verb.text === 'injury' && [...preamble, ...after].some(isRemark)) return true;
-  if (verb.text !== 'injury' && !verb.word.spelling.folded.endsWith('ing')) return false;
+/** Whether the verb is the subject of another: "Okonde joining the Herons ruins the party". */
+function isGerund({ before, verb, after }: Statement): boolean {
+  if (!verb.word.spelling.folded.endsWith('ing')) return false;
   const phrase = takeUntil(after, followsComma);
-  const toPreposition = takeUntil(
-    phrase,
-    ({ text }) => text === 'to' || PREPOSITIONS.includes(text),
-  );
-  return (
-    hasText(phrase, 'is', 'was') ||
-    (actorOf(statement)?.role === 'person' && isWordy(toPreposition, 1))
-  );
+  const object = takeUntil(phrase, ({ text }) => text === 'to' || PREPOSITIONS.includes(text));
+  return before.length === 0 || hasText(phrase, 'is', 'was') || isWordy(object, 1);
 }
 
-/** Whether the verb is what the title is there to say. */
-export function isMainPoint(statement: Statement): boolean {
-  const lead = followsComma(statement.verb) ? [] : statement.before;
-  return !isWordy(lead) && !hasText(lead, ...PREPOSITIONS) && !runsOn(statement);
+/** Whether the verb is the main verb of its clause, with only its subject before it. */
+export function isMainVerb(statement: Statement): boolean {
+  const subject = followsComma(statement.verb) ? [] : statement.before;
+  // "Okonde thrilled to join", "reaction to the Herons hiring".
+  const isComplement = subject.some(
+    ({ role }, index) => ['plain', 'known'].includes(role) && subject[index + 1]?.text === 'to',
+  );
+  return (
+    !isWordy(subject) && !hasText(subject, ...PREPOSITIONS) && !isComplement && !isGerund(statement)
+  );
 }

@@ -161,9 +161,6 @@ export const MOVES_FOR = [
 
 export const DEPARTURES = ['release', 'fire', 'depart'];
 
-/** A free agent who leaves one team and signs with another makes one event. */
-export const TRANSFER_MOVES = ['depart', 'join', 'sign'];
-
 /** The two sides of a change of starter. */
 export const LINEUP_MOVES = ['bench', 'start'];
 

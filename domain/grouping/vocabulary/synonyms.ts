@@ -20,6 +20,9 @@ export const NUMBERS: Synonyms = {
   '5th': 'fifth',
   '6th': 'sixth',
   '7th': 'seventh',
+  '8th': 'eighth',
+  '9th': 'ninth',
+  '10th': 'tenth',
 };
 
 export const SYNONYMS: Synonyms = {
@@ -72,6 +75,7 @@ export const SYNONYMS: Synonyms = {
   practice: 'practice*',
   performance: 'performance*, outing',
   details: 'details, terms, compensation, breakdown, breaking down, analysis, reactions',
+  discharged: 'released from hospital, released from the hospital',
   excited: 'fired up',
   faces: 'take* on',
   'dealing with': 'dealing with',

@@ -31,6 +31,17 @@ describe('word-set similarity', () => {
     ).toEqual(APART);
   });
 
+  test('titles must share half of the words that are not names', () => {
+    const prefix = 'Saints Jets Week 6';
+    expect(clustered([`${prefix} ${words(0, 6)}`, `${prefix} ${words(2, 8)}`])).toEqual(TOGETHER);
+    expect(clustered([`${prefix} ${words(0, 6)}`, `${prefix} ${words(2, 9)}`])).toEqual(APART);
+  });
+
+  test('titles of a recurring article type must share 0.8 of them', () => {
+    expect(clustered([`Preview: ${words(0, 9)}`, `Preview: ${words(0, 7)}`])).toEqual(TOGETHER);
+    expect(clustered([`Preview: ${words(0, 8)}`, `Preview: ${words(0, 6)}`])).toEqual(APART);
+  });
+
   test('titles with no words match nothing', () => {
     expect(clustered(['🏈', '!!!'])).toEqual(APART);
   });
@@ -53,8 +64,8 @@ describe('time', () => {
       'Bisons vs. Herons injury report brings relief',
     ],
     [
-      'an echo',
-      12,
+      'an analysis',
+      2,
       'Herons sign WR Tavish Okonde',
       'Grading the bold Tavish Okonde signing from every angle',
     ],
@@ -62,7 +73,13 @@ describe('time', () => {
       'a trade with one report',
       12,
       'Herons trade for WR Tavish Okonde',
-      'Okonde dealt to Port Alder after a long, bitter summer',
+      'Okonde dealt to Port Alder for two draft picks',
+    ],
+    [
+      'a report with a point of its own',
+      2,
+      'Herons sign WR Tavish Okonde',
+      'Okonde joins Herons, meets local media at charity event',
     ],
     [
       'a title that names nobody',
@@ -79,6 +96,16 @@ describe('time', () => {
   ])('%s joins for %i hours and no longer', (_what, hours, first, second) => {
     expect(clustered([first, [second, hours * HOUR]])).toEqual(TOGETHER);
     expect(clustered([first, [second, hours * HOUR + 1]])).toEqual(APART);
+  });
+
+  test('the 2 hours for an analysis count from the latest plain report', () => {
+    expect(
+      clustered([
+        'Herons sign WR Tavish Okonde',
+        ['Okonde inks one-year deal', 20 * HOUR],
+        ['Grading the bold Tavish Okonde signing from every angle', 22 * HOUR],
+      ]),
+    ).toEqual([[0, 1, 2]]);
   });
 
   test('the 48 hours count from the start, so a recurring title does not chain', () => {

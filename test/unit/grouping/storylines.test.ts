@@ -80,6 +80,17 @@ describe('finding', () => {
     ]);
   });
 
+  test.each([
+    'Herons shuffle the roster ahead of game vs. Bisons',
+    'Herons lineman exits game vs. Bisons',
+  ])('“%s” uses the game only as a date and stays out of its storyline', (title) => {
+    expect(storylinesOf(['How to watch Herons vs. Bisons', title])).toHaveLength(2);
+  });
+
+  test('an acronym is not a person', () => {
+    expect(outline(['Herons tight end has MCL sprain'])).toEqual([['story', '', [0]]]);
+  });
+
   test('a title on several games belongs to our team’s game', () => {
     expect(
       outline(['How to watch Herons vs. Bisons', 'Snow forecast for Saints-Jets, Bisons-Herons']),
@@ -120,9 +131,9 @@ describe('finding', () => {
 
   test.each([
     ['names him', 48, 'The quiet greatness of Bram Ostrowick'],
-    ['only alludes to the news', 20, 'Locker room stunned by surprise retirement'],
+    ['names only his position', 20, 'Herons suddenly thin at linebacker'],
   ])('a title that %s joins for %i hours and no longer', (_what, hours, title) => {
-    const first = 'Bram Ostrowick retires';
+    const first = 'Herons LB Bram Ostrowick retires';
     expect(storylinesOf([first, [title, hours * HOUR]])).toHaveLength(1);
     expect(storylinesOf([first, [title, hours * HOUR + 1]])).toHaveLength(2);
   });
