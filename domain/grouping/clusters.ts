@@ -2,6 +2,7 @@ import { compareText } from '../text';
 import { HOUR } from '../time';
 import { hasGistConflict, hasPositionConflict, hasTitleConflict } from './contradiction';
 import { isWordy } from './reading/statement';
+import { hasRole } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { type RankedSet, SimilarityIndex } from './similarity';
 import type { HeadlineCluster } from './types';
@@ -43,7 +44,8 @@ function isWithin(window: number, cluster: OpenCluster, { time }: Reading): bool
 function isWithinFactWindow(cluster: OpenCluster, reading: Reading): boolean {
   const { gist, terms, time } = reading;
   // A title that says more than the fact is a follow-up once the reports have stopped.
-  const hasExtraContent = gist?.echo || (gist?.move && isWordy(terms));
+  const hasExtraContent =
+    gist?.echo || (gist?.move && (isWordy(terms) || hasRole(terms, 'commentary')));
   if (hasExtraContent && Math.abs(time - cluster.reportedAt) > RECENT_WINDOW) return false;
   // A trade with no second report within DAILY_WINDOW is assumed to be a misparsed rumour.
   const isUnconfirmed = cluster.firstMembers.length === 1 && cluster.report?.gist?.move === 'trade';

@@ -6,11 +6,9 @@ import { CALENDAR_TERMS } from './vocabulary/occasions';
 
 /** Titles that share less than this of their other words have only their names in common. */
 const MIN_SHARE_BEYOND_NAMES = 1 / 2;
-/** The same minimum for template titles, in which most words are the template's. */
-const MIN_SHARE_IN_TEMPLATE = 0.8;
 const SWAP_MOVES = ['trade', ...LINEUP_MOVES];
 const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
-/** Titles of these recurring article types follow a template. */
+/** Titles of these recurring article types follow a template, so one word tells two apart. */
 const TEMPLATE_ROLES: Role[] = ['feature', 'piece', 'speculation'];
 const NAMING_FACETS = ['week', 'year', 'phase'];
 
@@ -63,7 +61,7 @@ function hasDifferentContent(a: Reading, b: Reading): boolean {
   const sharedCount = wordsA.filter((word) => wordsB.includes(word)).length;
   const unionCount = wordsA.length + wordsB.length - sharedCount;
   const isTemplate = hasRole(terms, ...TEMPLATE_ROLES) || hasText(terms, 'update');
-  return sharedCount < unionCount * (isTemplate ? MIN_SHARE_IN_TEMPLATE : MIN_SHARE_BEYOND_NAMES);
+  return sharedCount < unionCount * (isTemplate ? 1 : MIN_SHARE_BEYOND_NAMES);
 }
 
 function movesDiffer(a: string | undefined, b: string | undefined): boolean {

@@ -57,7 +57,8 @@ function parseResultGist(terms: readonly Term[], game: string | undefined): Gist
     containsScore(terms) && (isDecided || !hasText(terms, 'lead', 'trail', 'quarter'));
   const recap = terms.find(({ text }) => text === RESULT)?.word.spelling.folded;
   const echo = { hints: [RESULT], echo: true };
-  if (recap) return game && (hasScore || isDecided || !LOOSE_RECAPS.has(recap)) ? report : echo;
+  if (recap && !game) return echo;
+  if (recap) return { ...report, echo: !hasScore && !isDecided && LOOSE_RECAPS.has(recap) };
   if (!game || terms.some(({ text, word }) => text === 'after' || word.quoted)) return undefined;
   if (hasRole(terms, 'person')) return hasScore ? echo : undefined;
   if (hasScore) return report;
@@ -96,6 +97,9 @@ export function parseGameGist(
   // "Okonde odds and picks" and "Okonde among inactives" are about the player.
   const prefix = takeUntil(terms, ({ text }) => pieces.includes(text));
   if (hasRole(prefix, 'person') || isWordy(prefix)) return undefined;
+  // "Five predictions" is a column, not a pick of the winner.
+  if (pieces.includes('predictions') && (isWordy(prefix, 1) || prefix[0]?.facet === 'count'))
+    return undefined;
 
   // A title of several types matches only titles of the same types.
   const kind = pieces.sort().join();

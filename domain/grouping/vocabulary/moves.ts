@@ -189,7 +189,7 @@ export const RARE_MOVES = [
 ];
 
 /** Each day's is a story of its own. */
-export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable', 'ruled out'];
+export const DAILY_MOVES = ['hurt', 'misses practice', 'questionable', 'ruled out', 'weekly award'];
 
 /** Weekly availability updates, which do not make the player the subject of later titles. */
 export const ROUTINE_MOVES = [

@@ -1,7 +1,7 @@
 import type { Phrases } from './phrases';
 
 /** Yearly team events that concern no single person or game. Each has a storyline. */
-export const OCCASIONS = ['active roster', 'schedule release'];
+export const OCCASIONS = ['active roster', 'schedule'];
 
 /** The search to fill one of these positions has a storyline. */
 export const SENIOR_POSITIONS = [

@@ -39,12 +39,11 @@ export const SYNONYMS: Synonyms = {
     'nfl draft, the draft, draft class, draft prospect*, draft profile, draft board, draft day, draft order',
   'active roster':
     'active roster, 53 man roster, 53, initial roster, roster cut*, final cuts, cutdown*',
-  schedule: 'schedule',
+  schedule: 'schedule, schedule release, schedule reveal, schedule leak*',
   'preseason schedule': 'preseason schedule',
   'coaching staff': 'coaching staff',
   uniforms: 'uniform*',
   captains: 'captains',
-  'schedule release': 'schedule release, schedule reveal, schedule leak*',
   'compensatory picks': 'compensatory pick*, compensatory draft pick*, comp pick*',
   'practice squad': 'practice squad',
   'injured reserve': 'injured reserve, ir, pup, physically unable to perform, nfi',

@@ -37,9 +37,11 @@ describe('word-set similarity', () => {
     expect(clustered([`${prefix} ${words(0, 6)}`, `${prefix} ${words(2, 9)}`])).toEqual(APART);
   });
 
-  test('titles of a recurring article type must share 0.8 of them', () => {
-    expect(clustered([`Preview: ${words(0, 9)}`, `Preview: ${words(0, 7)}`])).toEqual(TOGETHER);
-    expect(clustered([`Preview: ${words(0, 8)}`, `Preview: ${words(0, 6)}`])).toEqual(APART);
+  test('titles of a recurring article type must share all of them', () => {
+    expect(clustered([`Preview: ${words(0, 9)}`, `Saints preview: ${words(0, 9)}`])).toEqual(
+      TOGETHER,
+    );
+    expect(clustered([`Preview: ${words(0, 9)}`, `Preview: ${words(0, 8)}`])).toEqual(APART);
   });
 
   test('titles with no words match nothing', () => {

@@ -114,6 +114,12 @@ describe('finding', () => {
     ).toEqual([['story', '', [1, 0]]]);
   });
 
+  test('titles on the new schedule share one storyline', () => {
+    expect(
+      outline(['Herons schedule leaks begin', 'Pros and cons of the Herons’ 2031 schedule']),
+    ).toEqual([['story', '', [1, 0]]]);
+  });
+
   test('a story that broke under a surname takes the full name', () => {
     expect(
       outline(['Sources: Herons to work out QB Voskuil', 'Why Dariel Voskuil is no answer']),

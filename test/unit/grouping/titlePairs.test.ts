@@ -155,6 +155,7 @@ const DIFFERENT_NEWS = [
   ['Dariel Voskuil odds and predictions for Saints vs. Jets', 'Expert picks: who wins Jets-Saints'],
   ['Herons part ways with Tavish Okonde', 'Saints sign WR Tavish Okonde'],
   ['National reaction to the Saints hiring Odell Farraday', 'Saints name Odell Farraday coach'],
+  ['Five predictions for Saints vs. Jets: a long day', 'Jets-Saints picks against the spread'],
   ['Saints sign two tight ends', 'Saints sign TE Bram Ostrowick'],
   ['Saints take early lead on Tavish Okonde catch', 'Saints extend Tavish Okonde'],
   ['Corwin Haldersby released from hospital', 'Herons waive Corwin Haldersby'],
