@@ -7,7 +7,7 @@ import { adminApp, database } from '../../functions/src/shared/db';
 import { isRunning, ports, send, standIn, urlOf } from './backend';
 
 const PROJECT_PATH = `/emulator/v1/projects/${PROJECT_ID}`;
-const TRANSACTION_EXPIRY_MS = 120_000;
+const LOCK_TIMEOUT_MS = 120_000;
 
 export function wiredDb(): Firestore {
   // Without the emulators, firebase-admin would turn to the real service.
@@ -25,12 +25,9 @@ export async function triggersSettled(): Promise<void> {
   await standIn('POST', '/harness/settled');
 }
 
-/**
- * A transaction abandoned by a closed client keeps its locks until it expires, and the emulator
- * returns HTTP 409 meanwhile.
- */
+/** Retries on HTTP 409, which the emulator returns while a trigger's transaction holds a lock. */
 async function deleteAllDocuments(): Promise<void> {
-  const deadline = Date.now() + TRANSACTION_EXPIRY_MS;
+  const deadline = Date.now() + LOCK_TIMEOUT_MS;
   for (;;) {
     try {
       await send('DELETE', urlOf('firestore', `${PROJECT_PATH}/databases/(default)/documents`));
