@@ -1,7 +1,7 @@
 import { compareText } from '../text';
 import { HOUR } from '../time';
 import { hasGistConflict, hasPositionConflict, hasTitleConflict } from './contradiction';
-import { isWordy } from './reading/statement';
+import { hasExtraWords } from './reading/statement';
 import { hasRole } from './reading/terms';
 import type { Reading } from './reading/titles';
 import { type RankedSet, SimilarityIndex } from './similarity';
@@ -29,7 +29,7 @@ interface OpenCluster {
   keys: string[];
 }
 
-function emptyCluster(id: string, startedAt: number): OpenCluster {
+function createCluster(id: string, startedAt: number): OpenCluster {
   return { id, startedAt, firstMembers: [], report: undefined, reportedAt: startedAt, keys: [] };
 }
 
@@ -45,7 +45,7 @@ function isWithinFactWindow(cluster: OpenCluster, reading: Reading): boolean {
   const { gist, terms, time } = reading;
   // A title that says more than the fact is a follow-up once the reports have stopped.
   const hasExtraContent =
-    gist?.echo || (gist?.move && (isWordy(terms) || hasRole(terms, 'commentary')));
+    gist?.echo || (gist?.move && (hasExtraWords(terms) || hasRole(terms, 'commentary')));
   if (hasExtraContent && Math.abs(time - cluster.reportedAt) > RECENT_WINDOW) return false;
   // A trade with no second report within DAILY_WINDOW is assumed to be a misparsed rumour.
   const isUnconfirmed = cluster.firstMembers.length === 1 && cluster.report?.gist?.move === 'trade';
@@ -72,7 +72,7 @@ class OpenClusters {
   }
 
   restore(cluster: OpenCluster, reading: Reading): void {
-    this.add(cluster, reading, this.byWords.rank(reading.words));
+    this.addMember(cluster, reading, this.byWords.rank(reading.words));
   }
 
   /** Adds `reading` to the first matching cluster, or to a new one. */
@@ -82,17 +82,17 @@ class OpenClusters {
       this.findByFact(reading) ??
       this.findBySimilarity(reading, words) ??
       this.findByHint(reading) ??
-      emptyCluster(reading.headline.id, reading.time);
-    this.add(cluster, reading, words);
+      createCluster(reading.headline.id, reading.time);
+    this.addMember(cluster, reading, words);
     return cluster;
   }
 
-  private add(cluster: OpenCluster, reading: Reading, words: RankedSet): void {
+  private addMember(cluster: OpenCluster, reading: Reading, words: RankedSet): void {
     const { gist } = reading;
     // Only the lead's words count, so that titles cannot drift away from it one by one.
     if (cluster.firstMembers.length === 0) this.byWords.add(words, cluster);
     if (cluster.firstMembers.length < MAX_FIRST_MEMBERS) cluster.firstMembers.push(reading);
-    // News must not be buried under a title that did not report it.
+    // Only a cluster whose lead is a plain report is indexed by fact and hint.
     if (!gist || gist.echo || cluster.firstMembers[0]?.gist?.echo !== false) return;
     cluster.reportedAt = Math.max(cluster.reportedAt, reading.time);
     if (gist.fact) {
@@ -152,7 +152,7 @@ export function assignClusters(
 ): Map<string, string> {
   const homes = new Map<string, OpenCluster>();
   for (const { id, startedAt, articles } of stored) {
-    const cluster = emptyCluster(id, Date.parse(startedAt));
+    const cluster = createCluster(id, Date.parse(startedAt));
     for (const article of articles) homes.set(article.id, cluster);
   }
 

@@ -8,8 +8,6 @@ import { CALENDAR_TERMS } from './vocabulary/occasions';
 const MIN_SHARE_BEYOND_NAMES = 1 / 2;
 const SWAP_MOVES = ['trade', ...LINEUP_MOVES];
 const NAMING_ROLES: Role[] = ['team', 'position', 'series'];
-/** Titles of these recurring article types follow a template, so one word tells two apart. */
-const TEMPLATE_ROLES: Role[] = ['feature', 'piece', 'speculation'];
 const NAMING_FACETS = ['week', 'year', 'phase'];
 
 function hasOwn(facet: string, { facets }: Reading, other: Reading): boolean {
@@ -60,7 +58,8 @@ function hasDifferentContent(a: Reading, b: Reading): boolean {
   const wordsB = b.words.filter((word) => !nameWords.includes(word));
   const sharedCount = wordsA.filter((word) => wordsB.includes(word)).length;
   const unionCount = wordsA.length + wordsB.length - sharedCount;
-  const isTemplate = hasRole(terms, ...TEMPLATE_ROLES) || hasText(terms, 'update');
+  // Titles of a recurring article type follow a template, so every remaining word must match.
+  const isTemplate = hasRole(terms, 'feature', 'piece', 'speculation') || hasText(terms, 'update');
   return sharedCount < unionCount * (isTemplate ? 1 : MIN_SHARE_BEYOND_NAMES);
 }
 

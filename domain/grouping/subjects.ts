@@ -73,11 +73,7 @@ function couldCoverGame(terms: readonly Term[]): boolean {
   return !isOtherNews || hasRole(terms, 'piece', 'feature');
 }
 
-function findOpponent(
-  { terms, teams, gist }: Reading,
-  ourTeam: string | undefined,
-): string | undefined {
-  if (!gist?.fact && !couldCoverGame(terms)) return undefined;
+function findOpponent({ terms, teams }: Reading, ourTeam: string | undefined): string | undefined {
   const otherTeams = teams.filter((team) => team !== ourTeam);
   if (otherTeams.length <= 1) return otherTeams[0];
   const ourMatchup = findMatchups(terms).find((pair) => pair.some((team) => team === ourTeam));
@@ -92,7 +88,7 @@ function findOccasion({ terms, teams }: Reading, ourTeam: string | undefined): s
 
 export function findSubjects(reading: Reading, ourTeam: string | undefined): Subjects {
   const { terms, gist } = reading;
-  const opponent = findOpponent(reading, ourTeam);
+  const opponent = gist?.fact || couldCoverGame(terms) ? findOpponent(reading, ourTeam) : undefined;
   const game: Subject | undefined = opponent
     ? { kind: 'game', key: opponent, name: opponent }
     : undefined;

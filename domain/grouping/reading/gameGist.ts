@@ -1,10 +1,9 @@
 import { wordSet } from '../vocabulary/phrases';
 import type { Gist } from './gist';
-import { isWordy, PREPOSITIONS, statementAt, takeUntil } from './statement';
+import { hasExtraWords, PREPOSITIONS, statementAt, takeUntil } from './statement';
 import { hasRole, hasText, type Term, textsOf } from './terms';
 
 export const RESULT = 'recap';
-const LIVE = 'live updates';
 /** These may come before a game too, so they tell its result only beside a win or a loss. */
 const LOOSE_RECAPS = wordSet('thoughts, observations, grade*, report');
 const NOT_OF_RESULT = ['preview', 'ahead of', 'before', 'practice', 'contract', 'add'];
@@ -83,7 +82,7 @@ export function parseGameGist(
   ourTeam: string | undefined,
 ): Gist | undefined {
   const teams = teamsOf(terms, ourTeam);
-  const isLiveGame = hasText(terms, LIVE) && !hasText(terms, 'joint practice');
+  const isLiveGame = hasText(terms, 'live updates') && !hasText(terms, 'joint practice');
   if (teams.length > 2 || (terms.some(marksOwnWork) && !isLiveGame)) return undefined;
   const game = teams.length === 2 ? teams.sort().join(' ') : undefined;
 
@@ -96,9 +95,9 @@ export function parseGameGist(
   if (hasText(terms, 'trade', 'draft-class')) return undefined;
   // "Okonde odds and picks" and "Okonde among inactives" are about the player.
   const prefix = takeUntil(terms, ({ text }) => pieces.includes(text));
-  if (hasRole(prefix, 'person') || isWordy(prefix)) return undefined;
+  if (hasRole(prefix, 'person') || hasExtraWords(prefix)) return undefined;
   // "Five predictions" is a column, not a pick of the winner.
-  if (pieces.includes('predictions') && (isWordy(prefix, 1) || prefix[0]?.facet === 'count'))
+  if (pieces.includes('predictions') && (hasExtraWords(prefix, 1) || prefix[0]?.facet === 'count'))
     return undefined;
 
   // A title of several types matches only titles of the same types.

@@ -81,7 +81,7 @@ function assignSeriesFacet(previous: Term | undefined, term: Term): void {
 }
 
 /** Reads words as terms, taking the longest phrase each time. A name wins a tie with the vocabulary. */
-export function termsOf(words: readonly Word[], names: PhraseIndex<Meaning>): Term[] {
+export function parseTerms(words: readonly Word[], names: PhraseIndex<Meaning>): Term[] {
   const folded = words.map(({ spelling }) => spelling.folded);
   const terms: Term[] = [];
   let clauseEnd = 0;

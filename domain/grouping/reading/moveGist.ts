@@ -15,10 +15,10 @@ import type { Gist } from './gist';
 import {
   findHeadingPerson,
   findSubject,
+  hasExtraWords,
   isByTeam,
   isFactual,
   isMainVerb,
-  isWordy,
   objectOf,
   PREPOSITIONS,
   type Statement,
@@ -62,7 +62,7 @@ function findMove(statement: Statement): string | undefined {
   if (verb.role === 'move') return verb.text;
   // The object must be a player: "Herons take lead on Okonde's catch" is no draft pick.
   const modifiers = takeUntil(after, ({ role }) => role === 'person');
-  const isPlayer = hasRole(modifiers, 'position') || !isWordy(modifiers, 0);
+  const isPlayer = hasRole(modifiers, 'position') || !hasExtraWords(modifiers, 0);
   const isRosterNews = isByTeam(statement) && isPlayer && !hasText(after, ...NON_ROSTER_TERMS);
   return isRosterNews ? TEAM_VERBS[verb.text] : undefined;
 }

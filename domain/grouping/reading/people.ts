@@ -98,7 +98,7 @@ export class People {
   markIn(terms: readonly Term[]): Term[] {
     const marked: Term[] = [];
     for (let at = 0, first = terms[0]; first; first = terms[at]) {
-      const name = couldBeInName(first) ? this.nameAt(terms, at, first) : undefined;
+      const name = couldBeInName(first) ? this.findNameAt(terms, at, first) : undefined;
       const term = name ?? first;
       if (term.person) this.remember(term.person, marked.at(-1));
       marked.push(term);
@@ -114,7 +114,7 @@ export class People {
     this.latestByGivenName.set(person.given, person);
   }
 
-  private nameAt(terms: readonly Term[], at: number, { word }: Term): Term | undefined {
+  private findNameAt(terms: readonly Term[], at: number, { word }: Term): Term | undefined {
     const parts = namePartsAt(terms, at);
     const all = terms.slice(at, at + parts.reduce((sum, { length }) => sum + length, 0));
     const next = terms[at + all.length];

@@ -27,7 +27,7 @@ export function takeUntil(
 }
 
 /** Whether more than `limit` of `terms` are outside the vocabulary of a plain report. */
-export function isWordy(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {
+export function hasExtraWords(terms: readonly Term[], limit = MAX_LOOSE_WORDS): boolean {
   return terms.filter(({ role }) => LOOSE_ROLES.includes(role)).length > limit;
 }
 
@@ -73,7 +73,7 @@ export function isByTeam({ before }: Statement): boolean {
 function nearestPerson(terms: Term[], barriers: string[]): Person | undefined {
   const isOtherMove = ({ role, text }: Term): boolean => role === 'move' && text !== 'injury';
   const between = takeUntil(terms, (term) => term.role === 'person' || isOtherMove(term));
-  return isWordy(between) || hasText(between, ...barriers)
+  return hasExtraWords(between) || hasText(between, ...barriers)
     ? undefined
     : terms[between.length]?.person;
 }
@@ -125,7 +125,7 @@ export function isFactual({ preamble, before, verb, after }: Statement): boolean
   const isSpeaking = before.some(({ person }, at) => person && before[at + 1]?.text === 'on');
   return (
     !isSpeaking &&
-    !isWordy(before, 2 * MAX_LOOSE_WORDS) &&
+    !hasExtraWords(before, 2 * MAX_LOOSE_WORDS) &&
     !hasRole(preamble, 'speculation', 'feature') &&
     !hasText(preamble, 'fantasy', 'predictions', 'preview') &&
     !hasRole(before, 'speculation', 'hedge', 'denial', 'link', 'commentary', 'feature') &&
@@ -143,7 +143,7 @@ function isGerund({ before, verb, after }: Statement): boolean {
   if (!verb.word.spelling.folded.endsWith('ing')) return false;
   const phrase = takeUntil(after, followsComma);
   const object = takeUntil(phrase, ({ text }) => text === 'to' || PREPOSITIONS.includes(text));
-  return before.length === 0 || hasText(phrase, 'is', 'was') || isWordy(object, 1);
+  return before.length === 0 || hasText(phrase, 'is', 'was') || hasExtraWords(object, 1);
 }
 
 /** Whether the verb is the main verb of its clause, with only its subject before it. */
@@ -154,6 +154,9 @@ export function isMainVerb(statement: Statement): boolean {
     ({ role }, index) => ['plain', 'known'].includes(role) && subject[index + 1]?.text === 'to',
   );
   return (
-    !isWordy(subject) && !hasText(subject, ...PREPOSITIONS) && !isComplement && !isGerund(statement)
+    !hasExtraWords(subject) &&
+    !hasText(subject, ...PREPOSITIONS) &&
+    !isComplement &&
+    !isGerund(statement)
   );
 }

@@ -6,7 +6,7 @@ import { LEAGUE_TEAMS } from '../vocabulary/teams';
 import { parseAnnouncementGist } from './announcementGist';
 import { parseGameGist } from './gameGist';
 import type { Gist } from './gist';
-import { termsOf } from './lexicon';
+import { parseTerms } from './lexicon';
 import { parseMoveGist } from './moveGist';
 import { withoutOutletSuffix } from './outletSuffix';
 import { People } from './people';
@@ -89,7 +89,7 @@ export function readHeadlines(
     .sort((a, b) => a.time - b.time || compareText(a.headline.id, b.headline.id))
     .map(({ headline, time }) => {
       const title = withoutOutletSuffix(headline.title.slice(0, MAX_TITLE_LENGTH), outlets);
-      const listed = termsOf(splitWords(title), names);
+      const listed = parseTerms(splitWords(title), names);
       teams.learnFrom(listed);
       return buildReading(headline, time, people.markIn(listed), teams.ours);
     });
