@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
@@ -43,6 +44,8 @@ function App(): ReactNode {
 /** Starts the app on the services that its entry point hands in. */
 export function createApp(services: AppServices): ComponentType {
   void SplashScreen.preventAutoHideAsync();
+  // Without this, each icon requests the font on mount and renders twice.
+  Ionicons.loadFont().catch(() => undefined);
   provideServices(services);
   void startStores();
   return App;

@@ -44,6 +44,15 @@ export function isWanted(arrival: Arrival, { blockedSourceIds, mutes }: StoryFil
   return arrival.sourceIds.some((id) => !blockedSourceIds.has(id)) && !isMuted(arrival, mutes);
 }
 
+/** Memoizes `storyOf` by cluster identity, so that the rows of unchanged clusters skip rendering. */
+export function createStoryMapper(filter: StoryFilter): (cluster: Cluster) => Story | null {
+  const cache = new WeakMap<Cluster, Story | null>();
+  return (cluster) => {
+    if (!cache.has(cluster)) cache.set(cluster, storyOf(cluster, filter));
+    return cache.get(cluster) ?? null;
+  };
+}
+
 export function storiesOf(clusters: readonly Cluster[], filter: StoryFilter): Story[] {
   return clusters.flatMap((cluster) => storyOf(cluster, filter) ?? []);
 }

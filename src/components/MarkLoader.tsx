@@ -1,32 +1,27 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { commonStrings } from '@/i18n/en/common';
 import { spacing } from '@/theme';
 import { BrandMark } from './BrandMark';
+
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.35 } },
+  animationDuration: 700,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 interface MarkLoaderProps {
   size?: number;
 }
 
-/** Our mark, breathing, centred in the room that it is given. */
+/** A pulsing logo, centred in its parent. It is static when the system reduces motion. */
 export function MarkLoader({ size = 40 }: MarkLoaderProps): ReactNode {
-  const still = useReducedMotion();
-  const breath = useSharedValue(1);
-  useEffect(() => {
-    if (!still) breath.set(withRepeat(withTiming(0.35, { duration: 700 }), -1, true));
-  }, [breath, still]);
-  const breathing = useAnimatedStyle(() => ({ opacity: breath.get() }));
-
+  const reduceMotion = useReducedMotion();
   return (
-    <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.room}>
-      <Animated.View style={breathing}>
+    <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.container}>
+      <Animated.View style={reduceMotion ? undefined : PULSE_ANIMATION}>
         <BrandMark size={size} />
       </Animated.View>
     </View>
@@ -34,5 +29,5 @@ export function MarkLoader({ size = 40 }: MarkLoaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
 });

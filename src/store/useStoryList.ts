@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { newestFirst } from '@domain/news/cluster';
 import { matchesQuery, type ClusterQuery } from '@domain/news/clusterQuery';
-import { storiesOf, storyOf, type Story } from '@domain/news/story';
+import { createStoryMapper, storyOf, type Story } from '@domain/news/story';
 import { countNewStories } from '@domain/news/whatsNew';
 import { lanesFor } from '@/services/clusterLanes';
 import {
@@ -40,17 +40,17 @@ export function useStoryList(query: ClusterQuery): StoryList {
   const known = useClusterStore((state) => state.clusters);
   const arrivals = useNewsStore((state) => state.arrivals);
   const filter = useStoryFilter();
+  const getStory = useMemo(() => createStoryMapper(filter), [filter]);
 
   const stories = useMemo(() => {
     // Until the server has something to show, the device's copy stands.
     const clusters = loaded?.length
       ? loaded.flatMap(({ id }) => known.get(id) ?? [])
       : [...known.values()].sort(newestFirst);
-    return storiesOf(
-      clusters.filter((cluster) => matchesQuery(cluster, query)),
-      filter,
-    );
-  }, [loaded, known, query, filter]);
+    return clusters
+      .filter((cluster) => matchesQuery(cluster, query))
+      .flatMap((cluster) => getStory(cluster) ?? []);
+  }, [loaded, known, query, getStory]);
 
   const newCount = useMemo(
     () =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/en/common';
 import { feedStrings as strings } from '@/i18n/en/feed';
@@ -23,7 +23,9 @@ interface FeedMastheadProps {
   onRefresh?: () => void;
 }
 
-export function FeedMasthead({ onRefresh }: FeedMastheadProps): ReactNode {
+export const FeedMasthead = memo(function FeedMasthead({
+  onRefresh,
+}: FeedMastheadProps): ReactNode {
   const navigation = useNavigation();
   const nickname = useCatalogueStore((state) => state.catalogue?.team.nickname);
   const order = useFeedViewStore((state) => state.order);
@@ -63,7 +65,7 @@ export function FeedMasthead({ onRefresh }: FeedMastheadProps): ReactNode {
       {hasGame && <View style={styles.orders}>{orders}</View>}
     </Masthead>
   );
-}
+});
 
 const styles = StyleSheet.create({
   orders: { marginTop: spacing.md, paddingHorizontal: spacing.lg },

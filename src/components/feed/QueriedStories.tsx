@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PAGE_SIZE } from '@domain/news/paging';
 import { firstSeenBefore } from '@domain/news/whatsNew';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useFeedViewStore } from '@/store/feedViewStore';
@@ -52,7 +53,9 @@ export function QueriedStories({
     if (status === 'failed' || !online) return unreachable ?? <LoadFailure onRetry={refreshNow} />;
     return <SkeletonCards />;
   };
-  const hasEnd = stories.length > 0 || status === 'sparse';
+  // Below a full page of cached stories, the footer's loader would only animate off screen.
+  const isRefreshingFullPage = status === 'refreshing' && stories.length >= PAGE_SIZE;
+  const showFooter = (stories.length > 0 && !isRefreshingFullPage) || status === 'sparse';
 
   return (
     <View style={styles.fill}>
@@ -61,7 +64,7 @@ export function QueriedStories({
         rows={rows}
         ListHeaderComponent={header}
         ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={hasEnd ? <ListEnd status={status} onLoadMore={loadMore} /> : null}
+        ListFooterComponent={showFooter ? <ListEnd status={status} onLoadMore={loadMore} /> : null}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} />}
         onEndReachedThreshold={1.5}
         onEndReached={loaded && status === 'idle' ? loadMore : undefined}

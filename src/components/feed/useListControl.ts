@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ClusterQuery } from '@domain/news/clusterQuery';
 import { commonStrings } from '@/i18n/en/common';
 import { useIsShown } from '@/navigation/useIsShown';
@@ -46,19 +46,20 @@ export function useListControl(query: ClusterQuery): ListControl {
     if (shown && online) catchUp();
   }, [query, shown, online, visit]);
 
-  const refreshNow = async (): Promise<void> => {
+  const { refresh } = list;
+  const refreshNow = useCallback(async (): Promise<void> => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setReading(false);
     setRefreshing(true);
-    if (!(await list.refresh()))
+    if (!(await refresh()))
       showError(online ? commonStrings.failed : commonStrings.needsConnection);
     setRefreshing(false);
-  };
+  }, [refresh, online]);
 
   return {
     ...list,
     refreshing,
-    refreshNow: () => void refreshNow(),
+    refreshNow,
     scrolling: {
       listRef,
       onScroll: ({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET),

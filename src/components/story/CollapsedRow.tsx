@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { storyStrings } from '@/i18n/en/story';
@@ -15,7 +15,7 @@ interface CollapsedRowProps {
   story: Story;
 }
 
-export function CollapsedRow({ story }: CollapsedRowProps): ReactNode {
+export const CollapsedRow = memo(function CollapsedRow({ story }: CollapsedRowProps): ReactNode {
   const styles = useStyles();
   const presses = useStoryPresses(story);
   const { saved, save, share } = useArticleActions(story);
@@ -38,7 +38,7 @@ export function CollapsedRow({ story }: CollapsedRowProps): ReactNode {
       </View>
     </SwipeRow>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: {

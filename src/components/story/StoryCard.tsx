@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { OpenClusterContext } from '@/navigation/paneContexts';
@@ -14,7 +14,12 @@ interface StoryCardProps {
   below?: ReactNode;
 }
 
-export function StoryCard({ story, counts, above, below }: StoryCardProps): ReactNode {
+export const StoryCard = memo(function StoryCard({
+  story,
+  counts,
+  above,
+  below,
+}: StoryCardProps): ReactNode {
   const styles = useStyles();
   const open = useContext(OpenClusterContext) === story.cluster.id;
   return (
@@ -25,7 +30,7 @@ export function StoryCard({ story, counts, above, below }: StoryCardProps): Reac
       {below}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { ...cardStyle(colors), marginHorizontal: spacing.lg, marginBottom: spacing.md },

@@ -1,6 +1,13 @@
+// `toLocaleString` constructs a formatter on each call, which is too slow for list rows.
+const countFormatter = new Intl.NumberFormat('en-US');
+
+export function formatCount(count: number): string {
+  return countFormatter.format(count);
+}
+
 /** "1 story", "2 stories". */
 export function counted(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 export const commonStrings = {

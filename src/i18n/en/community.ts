@@ -6,7 +6,7 @@ import {
   type ReportReason,
 } from '@domain/community/moderation';
 import type { TagType } from '@domain/tags';
-import { counted } from './common';
+import { counted, formatCount } from './common';
 
 const day = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 
@@ -27,7 +27,7 @@ const reportReasons: Record<ReportReason, { label: string; detail: string }> = {
 
 export const tagStrings = {
   withCount: (type: TagType, count: number): string =>
-    count > 0 ? `${tagNames[type]} ${count.toLocaleString('en-US')}` : tagNames[type],
+    count > 0 ? `${tagNames[type]} ${formatCount(count)}` : tagNames[type],
   signInToTag: 'Sign in to tag this story.',
   refused: (reason: string): string => `Your tag was undone. ${reason}`,
 };
