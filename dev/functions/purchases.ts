@@ -7,4 +7,7 @@ const askLocalStore: ReceiptVerifier = async (token) => {
   return { verdict: await response.json(), key: token } as StoreAnswer;
 };
 
-export const localPurchases: PurchasesServices = { verifiers: new Map([['local', askLocalStore]]) };
+export const localPurchases: PurchasesServices = {
+  verifiers: new Map([['local', askLocalStore]]),
+  refundListers: new Map(),
+};

@@ -5,7 +5,12 @@ import { runScheduledFunction } from '../backend/scheduled';
 import { DEV_PORTS } from '../ports';
 
 /** The minutes between runs of each scheduled function, as deployed. A test holds them equal. */
-export const SCHEDULE_MINUTES = { pollNews: 10, refreshScores: 1, refreshVideos: 30 };
+export const SCHEDULE_MINUTES = {
+  pollNews: 10,
+  refreshScores: 1,
+  refreshVideos: 30,
+  revokeRefunds: 60,
+};
 
 // Often enough that the demo's new stories arrive while someone watches.
 const DEMO_MINUTES = { ...SCHEDULE_MINUTES, pollNews: 1 };

@@ -6,6 +6,7 @@ export const SCHEDULED_JOBS = {
   pollNews: 15 * MINUTE,
   refreshScores: 70 * MINUTE,
   refreshVideos: 40 * MINUTE,
+  revokeRefunds: 70 * MINUTE,
 };
 type JobName = keyof typeof SCHEDULED_JOBS;
 

@@ -2,7 +2,7 @@ import { accountsFunctions, type AccountsServices } from './accounts';
 import { communityFunctions } from './community';
 import { feedbackFunctions, type FeedbackServices } from './feedback';
 import { newsFunctions, type NewsServices } from './news';
-import { purchasesFunctions, type PurchasesServices } from './purchases';
+import { createPurchasesFunctions, type PurchasesServices } from './purchases';
 import { pushFunctions, type PushServices } from './push';
 import { scoresFunctions, type ScoresServices } from './scores';
 import { staffFunctions } from './staff';
@@ -28,7 +28,7 @@ export function createFunctions(services: ServerServices): object {
     ...scoresFunctions(services.scores),
     ...videosFunctions(services.videos),
     ...pushFunctions(services.push),
-    ...purchasesFunctions(services.purchases),
+    ...createPurchasesFunctions(services.purchases),
     ...feedbackFunctions(services.feedback),
     ...staffFunctions(),
   };

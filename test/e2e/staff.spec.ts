@@ -30,7 +30,12 @@ test('a moderator sees why a source fails, and which jobs never ran or are overd
 
   await tap(page, 'Back');
   await tap(page, /Scheduled jobs/);
-  await expect(cards).toHaveText([/^NewsHealthy/, /^ScoresNever ran/, /^VideosNever ran/]);
+  await expect(cards).toHaveText([
+    /^NewsHealthy/,
+    /^ScoresNever ran/,
+    /^VideosNever ran/,
+    /^RefundsNever ran/,
+  ]);
   const startedAt = new Date(Date.now() - 2 * HOUR).toISOString();
   await wiredDb().doc('jobs/pollNews').update({ startedAt });
   await tap(page, 'Refresh');
@@ -40,5 +45,5 @@ test('a moderator sees why a source fails, and which jobs never ran or are overd
   await cutBackend(page, 'refuse');
   await tap(page, 'Refresh');
   await expect(page.getByText('Couldn’t refresh')).toBeVisible();
-  await expect(cards).toHaveCount(3);
+  await expect(cards).toHaveCount(4);
 });

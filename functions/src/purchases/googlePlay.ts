@@ -8,7 +8,7 @@ const VERDICTS = { 0: 'owned', 1: 'refunded', 2: 'pending' } as const;
 /** HTTP statuses for a token that is forged, or belongs to another product or app. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
-interface GooglePlaySettings {
+export interface GooglePlaySettings {
   origin: string;
   packageName: string;
   getAccessToken(): Promise<string>;
@@ -18,6 +18,11 @@ const PurchaseSchema = v.object({
   purchaseState: v.picklist([0, 1, 2]),
   acknowledgementState: v.number(),
   productId: v.nullish(v.string(), REMOVE_ADS_PRODUCT),
+});
+
+const VoidedPageSchema = v.object({
+  voidedPurchases: v.optional(v.array(v.object({ purchaseToken: v.string() })), []),
+  tokenPagination: v.optional(v.object({ nextPageToken: v.optional(v.string()) })),
 });
 
 /** Requests `path` under the app's `purchases` resource. Resolves to the JSON body, or null. */
@@ -70,4 +75,18 @@ export function createGooglePlayVerifier(readSettings: () => GooglePlaySettings)
     }
     return verdict === 'pending' ? { verdict } : { verdict, key: token };
   };
+}
+
+/** Lists the tokens of the purchases that were refunded or charged back in the last 30 days. */
+export async function listVoidedTokens(settings: GooglePlaySettings): Promise<string[]> {
+  const tokens: string[] = [];
+  let pageToken: string | undefined;
+  do {
+    const query = pageToken ? `?token=${encodeURIComponent(pageToken)}` : '';
+    const body = await requestPurchasesApi(settings, 'GET', `voidedpurchases${query}`);
+    const page = v.parse(VoidedPageSchema, body);
+    tokens.push(...page.voidedPurchases.map(({ purchaseToken }) => purchaseToken));
+    pageToken = page.tokenPagination?.nextPageToken;
+  } while (pageToken);
+  return tokens;
 }

@@ -1,15 +1,20 @@
 import { onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import * as v from 'valibot';
 import { VerifyRequestSchema, type VerifyReply } from '@domain/purchases/receipt';
+import { SECOND } from '@domain/time';
 import { deviceCaller, InstallSecretSchema, parseRequest } from '../shared/callers';
 import { database } from '../shared/db';
 import type { UsesSecrets } from '../shared/settings';
-import type { ReceiptVerifier } from './verifier';
+import { REFUNDS_JOB, revokeRefunds } from './revokeRefunds';
+import type { ReceiptVerifier, RefundLister } from './verifier';
 import { verifyPurchase } from './verifyPurchase';
 
 export interface PurchasesServices extends UsesSecrets {
   /** By the name of the store. A receipt from any other is refused. */
   verifiers: ReadonlyMap<string, ReceiptVerifier>;
+  /** By the name of the store. Other stores' refunds are detected only on Restore. */
+  refundListers: ReadonlyMap<string, RefundLister>;
 }
 
 const RequestSchema = v.object({
@@ -17,7 +22,11 @@ const RequestSchema = v.object({
   installSecret: InstallSecretSchema,
 });
 
-export function purchasesFunctions({ secrets = [], verifiers }: PurchasesServices): object {
+export function createPurchasesFunctions({
+  secrets = [],
+  verifiers,
+  refundListers,
+}: PurchasesServices): object {
   return {
     verifyPurchase: onCall({ secrets }, async (request): Promise<VerifyReply> => {
       const { installSecret, ...asked } = parseRequest(RequestSchema, request);
@@ -25,5 +34,11 @@ export function purchasesFunctions({ secrets = [], verifiers }: PurchasesService
       const outcome = await verifyPurchase({ db: database(), verifiers }, buyer, asked, new Date());
       return { outcome, signedIn: buyer.uid !== null };
     }),
+    revokeRefunds: onSchedule(
+      { schedule: 'every 60 minutes', timeoutSeconds: REFUNDS_JOB.leaseMs / SECOND },
+      async () => {
+        await revokeRefunds(database(), refundListers, new Date());
+      },
+    ),
   };
 }

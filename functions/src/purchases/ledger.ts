@@ -1,5 +1,6 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import type { Receipt } from '@domain/purchases/receipt';
+import { digestId } from '../shared/callers';
 
 /** `purchases/{id}`: one paid purchase. A refund deletes it. */
 export interface Purchase {
@@ -10,6 +11,10 @@ export interface Purchase {
   store: string;
   receipt: string;
   verifiedAt: string;
+}
+
+export function getPurchaseId(store: string, key: string): string {
+  return digestId(`${store} ${key}`);
 }
 
 export function receiptOf({ store, receipt }: Purchase): Receipt {

@@ -3,13 +3,27 @@ import * as v from 'valibot';
 import type { PurchasesServices } from '.';
 import { readSetting } from '../shared/settings';
 import { createAppStoreVerifier } from './appStore';
-import { createGooglePlayVerifier } from './googlePlay';
+import { createGooglePlayVerifier, listVoidedTokens, type GooglePlaySettings } from './googlePlay';
 
 /** The functions' own service account, which the Play Console must have invited. */
 async function getPlayAccessToken(): Promise<string> {
   const { GoogleAuth } = await import('google-auth-library');
   const auth = new GoogleAuth({ scopes: 'https://www.googleapis.com/auth/androidpublisher' });
   return (await auth.getAccessToken()) ?? '';
+}
+
+function readPlaySettings(): GooglePlaySettings {
+  return {
+    origin: 'https://androidpublisher.googleapis.com',
+    packageName: readSetting('GOOGLE_PLAY_PACKAGE', v.string()),
+    getAccessToken: getPlayAccessToken,
+  };
+}
+
+/** Without `GOOGLE_PLAY_PACKAGE` no Play purchase is verified, so there is none to revoke. */
+async function listPlayRefunds(): Promise<string[]> {
+  const packageName = readSetting('GOOGLE_PLAY_PACKAGE', v.optional(v.string()));
+  return packageName ? listVoidedTokens(readPlaySettings()) : [];
 }
 
 export const productionPurchases: PurchasesServices = {
@@ -29,13 +43,7 @@ export const productionPurchases: PurchasesServices = {
         ),
       })),
     ],
-    [
-      'google_play',
-      createGooglePlayVerifier(() => ({
-        origin: 'https://androidpublisher.googleapis.com',
-        packageName: readSetting('GOOGLE_PLAY_PACKAGE', v.string()),
-        getAccessToken: getPlayAccessToken,
-      })),
-    ],
+    ['google_play', createGooglePlayVerifier(readPlaySettings)],
   ]),
+  refundListers: new Map([['google_play', listPlayRefunds]]),
 };

@@ -8,11 +8,11 @@ import {
   type VerifyRequest,
 } from '@domain/purchases/receipt';
 import { HOUR } from '@domain/time';
-import { digestId, type DeviceCaller } from '../shared/callers';
+import type { DeviceCaller } from '../shared/callers';
 import { spendAllowance, type RateLimit } from '../shared/rateLimit';
 import { SettingError } from '../shared/settings';
-import { changePurchase, purchasesOf, receiptOf, type Purchase } from './ledger';
-import { StoreError, type ReceiptVerifier, type StoreAnswer } from './verifier';
+import { changePurchase, getPurchaseId, purchasesOf, receiptOf, type Purchase } from './ledger';
+import { describeStoreError, type ReceiptVerifier, type StoreAnswer } from './verifier';
 
 const PER_DEVICE: RateLimit = { name: 'purchaseDevice', max: 30, windowMs: HOUR };
 const PER_ADDRESS: RateLimit = { name: 'purchaseAddress', max: 300, windowMs: HOUR };
@@ -22,18 +22,14 @@ interface PurchaseDeps {
   verifiers: ReadonlyMap<string, ReceiptVerifier>;
 }
 
-async function askStore(
+async function queryStore(
   { verifiers }: PurchaseDeps,
   { store, token }: Receipt,
 ): Promise<StoreAnswer> {
   try {
     return (await verifiers.get(store)?.(token)) ?? { verdict: 'invalid' };
   } catch (error) {
-    const known = error instanceof SettingError || error instanceof StoreError;
-    logger.error('receipt not checked', {
-      store,
-      reason: known ? error.message : (error as Error).name,
-    });
+    logger.error('receipt not checked', { store, reason: describeStoreError(error) });
     throw new HttpsError(
       error instanceof SettingError ? 'failed-precondition' : 'unavailable',
       'The receipt could not be checked.',
@@ -48,10 +44,10 @@ async function checkReceipt(
   takeOver: boolean,
   now: Date,
 ): Promise<PurchaseOutcome> {
-  const answer = await askStore(deps, receipt);
+  const answer = await queryStore(deps, receipt);
   if (!('key' in answer)) return answer.verdict;
 
-  const id = digestId(`${receipt.store} ${answer.key}`);
+  const id = getPurchaseId(receipt.store, answer.key);
   if (answer.verdict === 'refunded') {
     await changePurchase(deps.db, id, () => null);
     return 'refunded';
@@ -76,7 +72,7 @@ async function recheckAccount(deps: PurchaseDeps, uid: string): Promise<Purchase
   if (docs.length === 0) return 'none';
   const verdicts = await Promise.all(
     docs.map(async (purchase) => {
-      const { verdict } = await askStore(deps, receiptOf(purchase.data() as Purchase));
+      const { verdict } = await queryStore(deps, receiptOf(purchase.data() as Purchase));
       if (verdict === 'refunded') await changePurchase(deps.db, purchase.id, () => null);
       return verdict;
     }),

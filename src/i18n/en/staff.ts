@@ -33,11 +33,17 @@ export const staffStrings = {
   quiet: 'The feed answers, but has had nothing new lately.',
   hourly: 'While a source is healthy, its last success is noted once an hour.',
 
-  jobNames: { pollNews: 'News', refreshScores: 'Scores', refreshVideos: 'Videos' },
+  jobNames: {
+    pollNews: 'News',
+    refreshScores: 'Scores',
+    refreshVideos: 'Videos',
+    revokeRefunds: 'Refunds',
+  },
   jobSchedules: {
     pollNews: 'Every 10 minutes',
     refreshScores: 'Every 30 seconds in games, otherwise hourly',
     refreshVideos: 'Every 30 minutes',
+    revokeRefunds: 'Every hour',
   },
   jobStatus: {
     neverRan: 'Never ran',

@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { forgetUser } from '../../../functions/src/purchases/forgetUser';
 import { productionPurchases } from '../../../functions/src/purchases/production';
+import { revokeRefunds } from '../../../functions/src/purchases/revokeRefunds';
 import { verifyPurchase } from '../../../functions/src/purchases/verifyPurchase';
 import { isolatedDb } from '../../support/database';
 
@@ -108,4 +109,34 @@ test('production refuses the local store’s receipt, and every receipt while un
     });
   }
   expect(await adFree()).toEqual([]);
+});
+
+describe('revokeRefunds', () => {
+  test('clears adsRemoved for the account of a refunded purchase only', async () => {
+    const { db, verify, adFree } = await shop();
+    await verify('ann', 'one');
+    await verify('bo', 'two');
+    const listers = new Map([['store', async () => ['one', 'never-verified']]]);
+    expect(await revokeRefunds(db, listers, new Date())).toEqual({ revokedPurchases: 1 });
+    expect(await adFree()).toEqual(['bo']);
+  });
+
+  test('records a failure without the message of an unknown error', async () => {
+    const db = isolatedDb();
+    const listers = new Map([['store', () => Promise.reject(new TypeError('secret-token'))]]);
+    await expect(revokeRefunds(db, listers, new Date())).rejects.toThrow();
+    expect((await db.doc('jobs/revokeRefunds').get()).get('error')).toBe(
+      'Listing the refunds of store failed: TypeError',
+    );
+  });
+
+  test('succeeds in production while Google Play is not configured', async () => {
+    vi.stubEnv('GOOGLE_PLAY_PACKAGE', '');
+    const summary = await revokeRefunds(
+      isolatedDb(),
+      productionPurchases.refundListers,
+      new Date(),
+    );
+    expect(summary).toEqual({ revokedPurchases: 0 });
+  });
 });

@@ -3,7 +3,10 @@ import { exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { listen } from '../../../dev/web/listen';
 import { createAppStoreVerifier } from '../../../functions/src/purchases/appStore';
-import { createGooglePlayVerifier } from '../../../functions/src/purchases/googlePlay';
+import {
+  createGooglePlayVerifier,
+  listVoidedTokens,
+} from '../../../functions/src/purchases/googlePlay';
 
 const keys = await generateKeyPair('ES256', { extractable: true });
 const bought = { bundleId: 'app.hashmark', productId: 'remove_ads', originalTransactionId: '100' };
@@ -19,6 +22,17 @@ const playPurchases = {
   cancelled: { purchaseState: 1, acknowledgementState: 1 },
   slow: { purchaseState: 2, acknowledgementState: 0 },
   coins: { purchaseState: 0, acknowledgementState: 0, productId: 'coins' },
+};
+const voidedPages = {
+  first: {
+    voidedPurchases: [{ purchaseToken: 'a' }],
+    tokenPagination: { nextPageToken: 'page+2' },
+  },
+  'page+2': {
+    voidedPurchases: [{ purchaseToken: 'b' }],
+    tokenPagination: { nextPageToken: 'empty' },
+  },
+  empty: {},
 };
 const acknowledged = [];
 const PLAY =
@@ -47,6 +61,10 @@ const stores = await listen(
     )
     .use('/androidpublisher/v3/applications/app.misspelled', (_request, reply) =>
       reply.status(404).json({ error: { errors: [{ reason: 'applicationNotFound' }] } }),
+    )
+    .get(
+      '/androidpublisher/v3/applications/app.hashmark/purchases/voidedpurchases',
+      ({ query }, reply) => reply.json(voidedPages[String(query.token ?? 'first')]),
     )
     .get(PLAY, ({ params }, reply) =>
       reply.status(playPurchases[params.token] ? 200 : 400).json(playPurchases[params.token]),
@@ -122,6 +140,10 @@ describe('Google Play', () => {
     ['forged', 'invalid'],
   ])('the token “%s” is %s', async (token, verdict) => {
     expect(await verify(token)).toMatchObject({ verdict });
+  });
+
+  test('lists the voided tokens of every page', async () => {
+    expect(await listVoidedTokens(settings)).toEqual(['a', 'b']);
   });
 
   test('an unknown package name rejects with the name of the setting', async () => {
