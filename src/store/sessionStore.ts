@@ -38,9 +38,13 @@ let isDroppingCredentials = false;
  */
 export async function startSession(): Promise<void> {
   const user = await storedUser.read();
-  if (user) useSessionStore.setState({ status: 'signedIn', user });
-  // The process may have been killed before its last sign-out reached Firebase Auth.
-  else if (user === null) await signOut();
+  if (user) {
+    useSessionStore.setState({ status: 'signedIn', user });
+  } else if (user === null) {
+    // The process may have been killed before its last sign-out reached Firebase Auth.
+    startDroppingCredentials();
+    useSessionStore.setState({ status: 'signedOut', endReason: 'requested' });
+  }
   watchAccount(handleAccountChange);
 }
 
@@ -50,6 +54,12 @@ function handleAccountChange(account: Account): void {
   else if (account === 'deleted') void signOut('deleted');
   else if (account === 'newcomer') setSignedOut({ needsName: true });
   else setSignedIn(account);
+}
+
+function startDroppingCredentials(): void {
+  isDroppingCredentials = true;
+  const resumeAccountUpdates = (): void => void (isDroppingCredentials = false);
+  dropCredentials().then(resumeAccountUpdates, resumeAccountUpdates);
 }
 
 function persistUser(user: User | null): void {
@@ -110,8 +120,6 @@ export function leaveSignIn(): void {
 export async function signOut(
   endReason: Exclude<SessionEndReason, 'expired'> = 'requested',
 ): Promise<void> {
-  isDroppingCredentials = true;
-  const resumeAccountUpdates = (): void => void (isDroppingCredentials = false);
-  dropCredentials().then(resumeAccountUpdates, resumeAccountUpdates);
+  startDroppingCredentials();
   setSignedOut({ endReason });
 }

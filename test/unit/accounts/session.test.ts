@@ -57,6 +57,11 @@ test('a sign-out that never reached Firebase is finished at the next start', asy
   expect(service.dropCredentials).toHaveBeenCalledOnce();
 });
 
+test('a signed-out launch makes no storage write for startup reads to wait on', async () => {
+  await launch(null);
+  expect(service.storedUser.write).not.toHaveBeenCalled();
+});
+
 test('a copy that is lost, or cannot be written, signs nobody out', async () => {
   service.storedUser.write.mockResolvedValue(false);
   const { state, serverSays } = await launch(undefined);
