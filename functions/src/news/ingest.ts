@@ -6,7 +6,7 @@ import { updateCluster, type ClusterUpdate } from '@domain/news/clusterUpdate';
 import { compareText } from '@domain/text';
 import { outlineOf, type Archive, type ClusterOutline } from './archive';
 import { byId } from './collections';
-import { identify, identityKeysOf, type Delivery, type StoredArticle } from './identity';
+import { identifyArticles, identityKeysOf, type Delivery, type StoredArticle } from './identity';
 
 /** A catalogue fits. A preview may have no team. */
 interface Newsroom {
@@ -50,7 +50,7 @@ export async function ingest(
   );
   known.sort((a, b) => compareText(a.firstSeenAt, b.firstSeenAt));
   const { sources } = newsroom;
-  const { articles, sightings } = identify(deliveries, known, { sources, topicsOf, now });
+  const { articles, sightings } = identifyArticles(deliveries, known, { sources, topicsOf, now });
 
   const fresh = articles.filter(({ clusterId }) => !clusterId);
   const around = await archive.outlinesAround(fresh.map(({ publishedAt }) => publishedAt));

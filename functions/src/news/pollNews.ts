@@ -25,28 +25,36 @@ export async function pollNews(db: Firestore, access: FeedAccess, now: Date): Pr
 }
 
 async function pollSources(store: NewsStore, client: FeedClient, now: Date): Promise<PollSummary> {
-  const stateOf = (source: Source): SourceState =>
+  const getState = (source: Source): SourceState =>
     stateFor(source, store.state.sources.get(source.id));
-  const due = store.catalogue.sources.filter((each) => each.active && isDue(stateOf(each), now));
+  const due = store.catalogue.sources.filter((each) => each.active && isDue(getState(each), now));
   const check = createSourceChecker(client, store.catalogue, now);
-  const { prompt, all } = await withoutStragglers(due, (source) => check(source, stateOf(source)));
+  const [{ prompt, all }, breakingIds] = await Promise.all([
+    withoutStragglers(due, (source) => check(source, getState(source))),
+    store.recentBreakingIds(),
+  ]);
 
   const answered = new Set(prompt.map(({ state }) => state.health.sourceId));
   const slow = due.filter(({ id }) => !answered.has(id));
   const plans: Plan[] = [];
 
-  const first = await plan(store, prompt, now);
+  const first = await buildPlan(store, prompt, breakingIds, now);
   const mustWait = slow.length > 0 && (!first.ingested || couldAlertTwice(first.ingested, slow));
   if (!mustWait) plans.push(await store.save(first));
   if (slow.length > 0) {
     const rest = (await all).filter((each) => mustWait || !prompt.includes(each));
-    plans.push(await store.save(await plan(store, rest, now)));
+    plans.push(await store.save(await buildPlan(store, rest, breakingIds, now)));
   }
   return summarise(await all, plans);
 }
 
-/** Works out everything that follows from some sources' checks. */
-async function plan(store: NewsStore, checks: SourceCheck[], now: Date): Promise<Plan> {
+/** Computes the writes that follow from `checks`. `breakingIds` includes staff-flagged clusters. */
+async function buildPlan(
+  store: NewsStore,
+  checks: SourceCheck[],
+  breakingIds: string[],
+  now: Date,
+): Promise<Plan> {
   let { news, top } = store.state;
   let ingested: Plan['ingested'];
 
@@ -62,7 +70,7 @@ async function plan(store: NewsStore, checks: SourceCheck[], now: Date): Promise
     top = await topStoriesOf(storylines, atHand, archive, now);
     news = newsStatusAfter(news, ingested.outlines);
   }
-  if (top.storylines.length > 0) top = refreshTopStories(top, await store.recentBreakingIds(), now);
+  top = refreshTopStories(top, breakingIds, now);
 
   const sources = new Map(store.state.sources);
   for (const { state } of checks) {

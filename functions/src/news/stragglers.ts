@@ -2,7 +2,7 @@ import pMap from 'p-map';
 import { SECOND } from '@domain/time';
 
 /** Each may hold a 10 MB feed in memory. */
-const PARALLEL_TASKS = 64;
+const PARALLEL_TASKS = 100;
 /** Once nothing has finished for this long, whatever is left is slow. */
 const LULL = 2 * SECOND;
 

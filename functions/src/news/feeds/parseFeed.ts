@@ -128,12 +128,16 @@ function normaliseItem(raw: RawItem, time: number | null, base: string): Candida
 function removeSharedValues(items: CandidateItem[]): FeedItem[] {
   const guidCounts = countValues(items.map(({ guid }) => guid));
   const imageCounts = countValues(items.map(({ embeddedImageUrl }) => embeddedImageUrl));
-  return items.map(({ embeddedImageUrl, ...item }) => {
-    const isTemplate = isTemplateImage(imageCounts.get(embeddedImageUrl) ?? 0, items.length);
+  return items.map((item) => {
+    const isTemplate = isTemplateImage(imageCounts.get(item.embeddedImageUrl) ?? 0, items.length);
     return {
-      ...item,
+      url: item.url,
+      canonicalUrl: item.canonicalUrl,
+      title: item.title,
+      summary: item.summary,
+      date: item.date,
       guid: guidCounts.get(item.guid) === 1 ? item.guid : null,
-      imageUrl: item.imageUrl ?? (isTemplate ? null : embeddedImageUrl),
+      imageUrl: item.imageUrl ?? (isTemplate ? null : item.embeddedImageUrl),
     };
   });
 }
