@@ -9,8 +9,7 @@ export const STAFF_STEMS = ['administrator', 'hashmark', 'moderator'];
 /** Reserved only as whole words, because names such as Stafford contain them. */
 export const STAFF_WORDS = ['admin', 'admins', 'mod', 'mods', 'official', 'staff'];
 
-/** `slur` covers every prohibited term, including the reserved ones. */
-export type NameFault = 'tooShort' | 'tooLong' | 'noLetters' | 'slur';
+export type NameFault = 'tooShort' | 'tooLong' | 'noLetters' | 'prohibited';
 
 // Control and format characters, and the Hangul fillers, which count as letters but draw nothing.
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Co}\p{Cs}\u115f\u1160\u3164\uffa0]/gu;
@@ -39,5 +38,5 @@ export function nameFault(name: string): NameFault | null {
   if (name.length < MIN_NAME_LENGTH) return 'tooShort';
   if (name.length > MAX_NAME_LENGTH) return 'tooLong';
   if (!/[\p{L}\p{N}]/u.test(name)) return 'noLetters';
-  return containsSlur(name) || imitatesStaff(name) ? 'slur' : null;
+  return containsSlur(name) || imitatesStaff(name) ? 'prohibited' : null;
 }

@@ -62,7 +62,10 @@ describe('tags', () => {
       </>
     );
   }
-  const expectInBoth = (text: string) => expect(screen.getAllByText(text)).toHaveLength(2);
+  function expectTagOnCardAndArticle(label: string) {
+    expect(screen.getByRole('img', { name: label })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: label })).toBeOnTheScreen();
+  }
 
   beforeEach(() => {
     outbox.sendAs(fan.id);
@@ -70,20 +73,20 @@ describe('tags', () => {
   });
 
   test('a card shows only the two most used', () => {
-    expectInBoth('Like 5');
-    expectInBoth('Rumor 2');
-    expect(screen.getAllByText('Biased 1')).toHaveLength(1);
+    expectTagOnCardAndArticle('Like 5');
+    expectTagOnCardAndArticle('Rumor 2');
+    expect(screen.queryByRole('img', { name: 'Biased 1' })).toBeNull();
   });
 
   test('a tap counts at once, and only once when the server’s count arrives', async () => {
     await press('checkbox', /Rumor/);
-    expectInBoth('Rumor 3');
+    expectTagOnCardAndArticle('Rumor 3');
     act(() => rememberClusters([story({ rumor: 3 })]));
-    expectInBoth('Rumor 3');
+    expectTagOnCardAndArticle('Rumor 3');
 
     const [, , onCounted] = jest.mocked(whenCounted).mock.lastCall!;
     act(() => onCounted(story({ rumor: 4 })));
-    expectInBoth('Rumor 4');
+    expectTagOnCardAndArticle('Rumor 4');
     expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Rumor/);
   });
 
@@ -100,7 +103,7 @@ describe('tags', () => {
       .mockRejectedValueOnce(Object.assign(new Error(), { code: 'permission-denied' }));
     jest.mocked(readSuspension).mockResolvedValue('2099-01-14T12:00:00.000Z');
     await press('checkbox', /Rumor/);
-    expectInBoth('Rumor 2');
+    expectTagOnCardAndArticle('Rumor 2');
     expect(toast()).toMatch(/Your tag was undone. Posting paused until .*2099/);
   });
 

@@ -2,31 +2,35 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Cluster } from '@domain/news/cluster';
 import { rankTags } from '@domain/tags';
+import { formatCount } from '@/i18n/en/common';
 import { tagStrings } from '@/i18n/en/community';
 import { useTags } from '@/store/tagStore';
-import { spacing } from '@/theme';
+import { spacing, useIsCramped } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { tagIcon } from './tagIcons';
 
-const TAGS_ON_A_CARD = 2;
+const MAX_VISIBLE_TAGS = 2;
 
 interface TagCountsProps {
   cluster: Cluster;
 }
 
-/** A story's most used tags, for a row that the caller lays out. */
+/** A cluster's most used tags. To fit one line, only the first shows its name, if width allows. */
 export function TagCounts({ cluster }: TagCountsProps): ReactNode {
-  const { type: own, counts } = useTags(cluster);
+  const { type: selectedType, counts } = useTags(cluster);
+  const isCramped = useIsCramped();
   return rankTags(counts)
-    .slice(0, TAGS_ON_A_CARD)
-    .map(({ type, count }) => {
-      const ink = type === own ? 'brand' : 'muted';
+    .slice(0, MAX_VISIBLE_TAGS)
+    .map(({ type, count }, index) => {
+      const isSelected = type === selectedType;
+      const ink = isSelected ? 'brand' : 'muted';
+      const label = tagStrings.withCount(type, count);
       return (
-        <View key={type} style={styles.tag}>
-          <Icon name={tagIcon(type, type === own)} size={15} ink={ink} />
+        <View key={type} accessible role="img" aria-label={label} style={styles.tag}>
+          <Icon name={tagIcon(type, isSelected)} size={15} ink={ink} />
           <AppText variant="detailStrong" ink={ink}>
-            {tagStrings.withCount(type, count)}
+            {index === 0 && !isCramped ? label : formatCount(count)}
           </AppText>
         </View>
       );

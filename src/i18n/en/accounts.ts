@@ -79,5 +79,5 @@ export const nameFaultStrings: Record<NameFault, string> = {
   tooShort: `Use at least ${MIN_NAME_LENGTH} characters.`,
   tooLong: `Use at most ${MAX_NAME_LENGTH} characters.`,
   noLetters: 'Include a letter or a number.',
-  slur: accountErrorStrings.badName,
+  prohibited: accountErrorStrings.badName,
 };

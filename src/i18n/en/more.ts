@@ -1,7 +1,7 @@
 export const moreStrings = {
   tagline: 'Your account and settings',
   yourNews: 'Your news',
-  hidden: 'Out of sight',
+  hidden: 'Muted and blocked',
   staff: 'Staff',
   support: 'Support Hashmark',
   about: 'About',

@@ -57,7 +57,7 @@ describe('a display name', () => {
     ['...', 'noLetters'],
     ['球迷一号', null],
     ['Van Dyke', null],
-    ['Wetback99', 'slur'],
+    ['Wetback99', 'prohibited'],
   ])('%j has the fault %s', (name, fault) => {
     expect(nameFault(name)).toBe(fault);
   });
