@@ -26,7 +26,7 @@ export type NewsStatus = v.InferOutput<typeof NewsStatusSchema>;
 
 const StorylineSchema = v.object({
   id: v.string(),
-  /** `story` is a widely covered cluster that belongs to no person or game. */
+  /** A `story` holds clusters that belong to no person or game. */
   kind: v.picklist(['person', 'game', 'story']),
   /** The person's name or the opponent's nickname, as headlines write it; empty for a `story`. */
   subject: v.string(),

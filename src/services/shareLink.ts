@@ -1,6 +1,9 @@
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 export async function shareLink(title: string, url: string): Promise<'offered' | 'copied'> {
-  await Share.share({ title, message: `${title}\n${url}` });
+  // iOS needs `url` for its link preview. Android ignores `url`, so the message must contain it.
+  await Share.share(
+    Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
+  );
   return 'offered';
 }

@@ -28,7 +28,11 @@ async function startPersonalStores(): Promise<void> {
 export async function startStores(): Promise<void> {
   startConnection();
   startCatalogue();
-  await Promise.all([startPersonalStores(), startNews(), startFeedView(), startPurchases()]);
-  useStoresReady.setState(true);
+  try {
+    await Promise.all([startPersonalStores(), startNews(), startFeedView(), startPurchases()]);
+  } finally {
+    // The splash screen stays visible until this is set.
+    useStoresReady.setState(true);
+  }
   await startNotifications();
 }

@@ -77,8 +77,7 @@ test('a long press lists every source', async () => {
   warned.mockRestore();
 });
 
-test('an article opens in a locked-down web view that can be shared, fail and be retried', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+test('an article opens in a restricted web view', async () => {
   const { url } = clusters[1].articles[0];
   render(<App />);
   await press(/Story 1/);
@@ -102,9 +101,26 @@ test('an article opens in a locked-down web view that can be shared, fail and be
   expect(links.filter((link) => props.onShouldStartLoadWithRequest({ url: link }))).toEqual([
     links[0],
   ]);
+});
+
+test('Share passes the article URL in the field that the platform reads', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { url } = clusters[1].articles[0];
+  render(<App />);
+  await press(/Story 1/);
 
   await press('Share');
-  expect(share).toHaveBeenCalledWith({ title: 'Story 1', message: `Story 1\n${url}` });
+  const expected = Platform.select({
+    ios: { message: 'Story 1', url },
+    android: { title: 'Story 1', message: `Story 1\n${url}` },
+  });
+  expect(share).toHaveBeenCalledWith(expected);
+});
+
+test('an article that fails to load can be retried', async () => {
+  render(<App />);
+  await press(/Story 1/);
+  const { props } = await screen.findByTestId('publisher-page');
 
   act(() => props.onError());
   expect(screen.getByText('Couldn’t load this page')).toBeOnTheScreen();

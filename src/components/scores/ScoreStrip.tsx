@@ -10,7 +10,7 @@ import { useNow } from '@/utils/useNow';
 import { useWhileVisible } from '@/navigation/useWhileVisible';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { updatedLabel } from './gameTimes';
+import { formatUpdatedLabel } from './gameTimes';
 import { statusLines } from './gameWords';
 import { LiveDot } from './LiveDot';
 import { TeamDisc } from './TeamDisc';
@@ -26,7 +26,7 @@ export function ScoreStrip(): ReactNode {
   const now = useNow();
   if (!teamGame?.game) return null;
   const { game, updatedAt } = teamGame;
-  const updated = stale && isLive(game) && updatedAt ? updatedLabel(updatedAt, now) : null;
+  const updated = stale && isLive(game) && updatedAt ? formatUpdatedLabel(updatedAt, now) : null;
   return <GameLine game={game} updated={updated} />;
 }
 

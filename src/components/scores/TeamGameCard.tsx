@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Pill } from '../Pill';
 import { BetweenSides } from './BetweenSides';
 import { FloodlitCard } from './FloodlitCard';
-import { kickoffDay } from './gameTimes';
+import { formatKickoffDay } from './gameTimes';
 import { spokenGame, statusLines, verdict } from './gameWords';
 import { QuarterTrack } from './QuarterTrack';
 import { TeamGameSide } from './TeamGameSide';
@@ -38,7 +38,7 @@ export function TeamGameCard({ game, stale }: TeamGameCardProps): ReactNode {
           {live && stale && <Pill tone="glass" label={strings.lastScore} />}
           {!live && <Pill tone="glass" label={scheduled ? strings.upcoming : main} />}
           <AppText variant="detailStrong" ink="onMasthead">
-            {live || game.status === 'postponed' ? game.weekLabel : kickoffDay(game)}
+            {live || game.status === 'postponed' ? game.weekLabel : formatKickoffDay(game)}
           </AppText>
         </View>
         <View style={styles.board}>

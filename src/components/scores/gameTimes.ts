@@ -2,22 +2,19 @@ import type { Game } from '@domain/scores/game';
 import { DAY, HOUR, MINUTE } from '@domain/time';
 import { scoresStrings as strings } from '@/i18n/en/scores';
 
-const DAY_PARTS = { weekday: 'short', month: 'short', day: 'numeric' } as const;
-const localDay = new Intl.DateTimeFormat(undefined, DAY_PARTS);
-const easternDay = new Intl.DateTimeFormat(undefined, {
-  ...DAY_PARTS,
-  timeZone: 'America/New_York',
-});
-const localTime = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const paddedTime = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-digit' });
+// A cached `Intl.DateTimeFormat` would keep the old time zone after the device's changes.
+const DAY_FORMAT = { weekday: 'short', month: 'short', day: 'numeric' } as const;
+const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
 
-/** An undecided kickoff is midnight Eastern, which further west would be the day before. */
-export function kickoffDay({ kickoff, kickoffTbd }: Game): string {
-  return (kickoffTbd ? easternDay : localDay).format(new Date(kickoff));
+/** With `kickoffTbd`, `kickoff` is midnight Eastern, which is the previous date further west. */
+export function formatKickoffDay({ kickoff, kickoffTbd }: Game): string {
+  const timeZone = kickoffTbd ? 'America/New_York' : undefined;
+  return new Date(kickoff).toLocaleDateString(undefined, { ...DAY_FORMAT, timeZone });
 }
 
-export function kickoffTime({ kickoff, kickoffTbd }: Game): string {
-  return kickoffTbd ? strings.undecided : localTime.format(new Date(kickoff));
+export function formatKickoffTime({ kickoff, kickoffTbd }: Game): string {
+  if (kickoffTbd) return strings.undecided;
+  return new Date(kickoff).toLocaleTimeString(undefined, TIME_FORMAT);
 }
 
 export function countdown({ kickoff, kickoffTbd }: Game, now: number): string | null {
@@ -29,9 +26,11 @@ export function countdown({ kickoff, kickoffTbd }: Game, now: number): string | 
 }
 
 /** "Updated hh:mm", with the day if that was not today. */
-export function updatedLabel(updatedAt: string, now: number): string {
+export function formatUpdatedLabel(updatedAt: string, now: number): string {
   const date = new Date(updatedAt);
-  const time = paddedTime.format(date);
-  const today = date.toDateString() === new Date(now).toDateString();
-  return strings.updated(today ? time : `${time}, ${localDay.format(date)}`);
+  const time = date.toLocaleTimeString(undefined, { ...TIME_FORMAT, hour: '2-digit' });
+  const isToday = date.toDateString() === new Date(now).toDateString();
+  return strings.updated(
+    isToday ? time : `${time}, ${date.toLocaleDateString(undefined, DAY_FORMAT)}`,
+  );
 }

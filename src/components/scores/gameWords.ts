@@ -1,22 +1,22 @@
 import { hasStarted, type Game } from '@domain/scores/game';
 import { HALF_TIME, isOvertime } from '@domain/scores/progress';
 import { scoresStrings as strings } from '@/i18n/en/scores';
-import { countdown, kickoffDay, kickoffTime } from './gameTimes';
+import { countdown, formatKickoffDay, formatKickoffTime } from './gameTimes';
 import type { Sides } from './useSides';
 
 /** Where a game stands, as a main line and perhaps a second. */
 export function statusLines(game: Game): [main: string, detail: string | null] {
   const { period, clock } = game;
-  if (game.lapsed) return [strings.noResult, kickoffDay(game)];
+  if (game.lapsed) return [strings.noResult, formatKickoffDay(game)];
   switch (game.status) {
     case 'scheduled':
-      return [kickoffTime(game), kickoffDay(game)];
+      return [formatKickoffTime(game), formatKickoffDay(game)];
     case 'live':
       return period === HALF_TIME ? [strings.halfTime, null] : [period ?? strings.live, clock];
     case 'final':
       return [
         period && isOvertime(period) ? strings.finalAfter(period) : strings.final,
-        game.homeScore === game.awayScore ? strings.tie : kickoffDay(game),
+        game.homeScore === game.awayScore ? strings.tie : formatKickoffDay(game),
       ];
     case 'postponed':
       return [strings.postponed, null];

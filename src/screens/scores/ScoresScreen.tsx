@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { AbsenceCard } from '@/components/scores/AbsenceCard';
 import { GameCard } from '@/components/scores/GameCard';
-import { updatedLabel } from '@/components/scores/gameTimes';
+import { formatUpdatedLabel } from '@/components/scores/gameTimes';
 import { NoScores } from '@/components/scores/NoScores';
 import { TeamGameCard } from '@/components/scores/TeamGameCard';
 import { WeekPills } from '@/components/scores/WeekPills';
@@ -33,7 +33,7 @@ export function ScoresScreen(): ReactNode {
   const actions = (
     <View style={styles.actions}>
       {stale && updatedAt ? (
-        <Pill tone="warning" icon="time" label={updatedLabel(updatedAt, now)} />
+        <Pill tone="warning" icon="time" label={formatUpdatedLabel(updatedAt, now)} />
       ) : null}
       {heading?.key !== currentKey && (
         <IconButton
