@@ -22,7 +22,7 @@ export async function readBytes(path: string, maxBytes: number): Promise<Buffer>
 }
 
 /** Reads a UTF-8 file, or a UTF-16 file with a byte order mark. Invalid bytes become U+FFFD. */
-export async function readText(path: string): Promise<string> {
-  const bytes = await readBytes(path, MEGABYTE);
+export async function readText(path: string, maxMegabytes: number = 1): Promise<string> {
+  const bytes = await readBytes(path, maxMegabytes * MEGABYTE);
   return decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
 }

@@ -1,6 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { decodeHTML } from 'entities';
 import * as v from 'valibot';
+import { readText } from '../files';
+
+const MAX_FILE_MEGABYTES = 50;
 
 // The pipeline decodes entities before grouping sees a title.
 const TitleSchema = v.pipe(
@@ -36,25 +38,24 @@ export type LabelledPair = v.InferOutput<typeof LabelledPairSchema>;
 const PeopleSchema = v.record(v.string(), v.array(v.string()));
 export type PeopleByWindow = v.InferOutput<typeof PeopleSchema>;
 
-function parse<Schema extends v.GenericSchema>(
+function parseJson<Schema extends v.GenericSchema>(
   schema: Schema,
   json: string,
-  place: string,
+  location: string,
 ): v.InferOutput<Schema> {
-  // Trimming also drops a byte-order mark.
-  const result = v.safeParse(v.pipe(v.string(), v.trim(), v.parseJson(), schema), json);
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
   if (result.success) return result.output;
   const [issue] = result.issues;
-  throw new Error([place, v.getDotPath(issue), issue.message].filter(Boolean).join(': '));
+  throw new Error([location, v.getDotPath(issue), issue.message].filter(Boolean).join(': '));
 }
 
 async function readLines<Schema extends v.GenericSchema>(
   schema: Schema,
   file: string,
 ): Promise<v.InferOutput<Schema>[]> {
-  const lines = (await readFile(file, 'utf8')).split('\n');
+  const lines = (await readText(file, MAX_FILE_MEGABYTES)).split('\n');
   return lines.flatMap((line, index) =>
-    line.trim() ? [parse(schema, line, `${file}, line ${index + 1}`)] : [],
+    line.trim() ? [parseJson(schema, line, `${file}, line ${index + 1}`)] : [],
   );
 }
 
@@ -67,5 +68,5 @@ export function readLabelledPairs(file: string): Promise<LabelledPair[]> {
 }
 
 export async function readPeople(file: string): Promise<PeopleByWindow> {
-  return parse(PeopleSchema, await readFile(file, 'utf8'), file);
+  return parseJson(PeopleSchema, await readText(file, MAX_FILE_MEGABYTES), file);
 }
