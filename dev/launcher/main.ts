@@ -40,7 +40,12 @@ async function launch(): Promise<never> {
   console.log('Starting the emulators (on its first run, the Firebase CLI downloads one)…');
   Object.assign(process.env, backendEnv(DEV_PORTS));
   const origin = `http://${network.host}:${DEV_PORTS.standIn}`;
-  const web = standInWeb({ origin, demo, startedAt: data.startedAt });
+  const web = standInWeb({
+    origin,
+    demo,
+    startedAt: data.startedAt,
+    dataDirectory: data.directory,
+  });
   await listen(web, DEV_PORTS.standIn, network.listenOn);
   await startSmtpServer({ port: DEV_PORTS.smtp, print: true });
   const backend = await startDevBackend(data, network);

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import type { Receipt, ReceiptVerdict } from '@domain/purchases/receipt';
 import type { BuyResult } from '@/platform/Billing';
 import type { StandInContext } from '../web/context';
+import { openReceiptStore } from './receiptStore';
 
 const CONTROLS = {
   'next/pending': 'Leave the next payment pending',
@@ -12,22 +13,24 @@ const CONTROLS = {
   refund: 'Refund every purchase',
 };
 
-/** A pretend app store with one customer, and a page of buttons that steer it. */
-export function purchasesRoutes(_context: StandInContext): Router {
-  const verdicts = new Map<string, ReceiptVerdict>();
+/** A fake app store with one customer, and a control page that sets purchase outcomes. */
+export function createPurchasesRouter({ dataDirectory }: StandInContext): Router {
+  const { verdicts, setVerdict } = openReceiptStore(dataDirectory);
   let next = 'purchased';
 
-  const receiptOf = (token: string): Receipt => ({ store: 'local', token });
-  const turn = (from: ReceiptVerdict, to: ReceiptVerdict): void =>
-    verdicts.forEach((verdict, token) => verdict === from && verdicts.set(token, to));
+  const createReceipt = (token: string): Receipt => ({ store: 'local', token });
+  const replaceVerdicts = (from: ReceiptVerdict, to: ReceiptVerdict): void =>
+    verdicts.forEach((verdict, token) => verdict === from && setVerdict(token, to));
 
-  function buy(): BuyResult | { status: 'failed' } {
+  function buyProduct(): BuyResult | { status: 'failed' } {
     const status = next;
     next = 'purchased';
     if (status === 'cancelled' || status === 'failed') return { status };
     const token = randomUUID();
-    verdicts.set(token, status === 'pending' ? 'pending' : 'owned');
-    return status === 'pending' ? { status } : { status: 'purchased', receipt: receiptOf(token) };
+    setVerdict(token, status === 'pending' ? 'pending' : 'owned');
+    return status === 'pending'
+      ? { status }
+      : { status: 'purchased', receipt: createReceipt(token) };
   }
 
   const buttons = Object.entries(CONTROLS).map(
@@ -41,15 +44,15 @@ export function purchasesRoutes(_context: StandInContext): Router {
         `<!doctype html><title>Local store</title><h1>Local store</h1>${buttons.join('')}<p><output id="result"></output>`,
       ),
     )
-    .post('/buy', (_, reply) => reply.json(buy()))
+    .post('/buy', (_, reply) => reply.json(buyProduct()))
     .post('/restore', (_, reply) => {
       const [token] = [...verdicts].findLast(([, verdict]) => verdict === 'owned') ?? [];
-      reply.json(token ? receiptOf(token) : null);
+      reply.json(token ? createReceipt(token) : null);
     })
     .get('/receipts/:token', ({ params }, reply) =>
       reply.json(verdicts.get(params.token) ?? 'invalid'),
     )
     .post('/next/:status', ({ params }, reply) => reply.json((next = params.status)))
-    .post('/settle', (_, reply) => reply.json(turn('pending', 'owned') ?? null))
-    .post('/refund', (_, reply) => reply.json(turn('owned', 'refunded') ?? null));
+    .post('/settle', (_, reply) => reply.json(replaceVerdicts('pending', 'owned') ?? null))
+    .post('/refund', (_, reply) => reply.json(replaceVerdicts('owned', 'refunded') ?? null));
 }

@@ -6,4 +6,6 @@ export interface StandInContext {
   demo: boolean;
   /** When this run's stored data was first made, which outlasts restarts. */
   startedAt: Date;
+  /** The directory for state that persists across restarts. Tests omit it. */
+  dataDirectory?: string;
 }

@@ -2,7 +2,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { accountsRoutes } from '../accounts/routes';
 import { fromRoot } from '../backend/paths';
 import { newsRoutes } from '../news/routes';
-import { purchasesRoutes } from '../purchases/routes';
+import { createPurchasesRouter } from '../purchases/routes';
 import { pushRoutes } from '../push/routes';
 import { scoresRoutes } from '../scores/routes';
 import { videosRoutes } from '../videos/routes';
@@ -25,7 +25,7 @@ export function standInWeb(context: StandInContext): Express {
     .use(allowOtherOrigins)
     .use('/accounts', accountsRoutes(context))
     .use('/news', newsRoutes(context))
-    .use('/purchases', purchasesRoutes(context))
+    .use('/purchases', createPurchasesRouter(context))
     .use('/push', pushRoutes(context))
     .use('/scores', scoresRoutes(context))
     .use('/videos', videosRoutes(context))

@@ -1,4 +1,6 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { restoreSessions } from '../../dev/accounts/restoreSessions';
 import { expectAccessible } from '../support/accessibility';
 import { askForCode, completeSignIn, createFan, signIn } from '../support/accounts';
 import { urlOf } from '../support/backend';
@@ -107,6 +109,19 @@ test('lost credentials sign the fan out, and the unsent change is sent after the
   await expect(followSwitch).toBeChecked();
   const followDocument = wiredDb().doc(`users/${fan.uid}/follows/injuries`);
   await expect.poll(async () => (await followDocument.get()).get('removed')).toBe(false);
+});
+
+test('restoreSessions resets the revocation time to its exported value', async () => {
+  const { uid } = await createFan();
+  const snapshotDirectory = test.info().outputPath('snapshot');
+  await mkdir(`${snapshotDirectory}/auth_export`, { recursive: true });
+  const accountsExport = JSON.stringify({ users: [{ localId: uid, validSince: '60' }] });
+  await writeFile(`${snapshotDirectory}/auth_export/accounts.json`, accountsExport);
+  await wiredAuth().revokeRefreshTokens(uid);
+
+  await restoreSessions(snapshotDirectory, urlOf('auth'));
+  const { tokensValidAfterTime } = await wiredAuth().getUser(uid);
+  expect(tokensValidAfterTime).toBe('Thu, 01 Jan 1970 00:01:00 GMT');
 });
 
 test('a suspension shows at once, and outlasts a deletion that signs every device out', async ({
