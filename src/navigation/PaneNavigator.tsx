@@ -20,6 +20,7 @@ import { sizes, themedStyles, useLayout } from '@/theme';
 import { BesideListContext, OpenClusterContext, ShownListContext } from './paneContexts';
 import { createPaneRouter, type StackState } from './paneRouter';
 import { StackView } from './StackView';
+import { usePopToTopOnTabPress } from './usePopToTopOnTabPress';
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
@@ -61,6 +62,7 @@ function PaneNavigator({
     ),
     UNSTABLE_router: createPaneRouter,
   });
+  usePopToTopOnTabPress(navigation);
 
   const split = layout !== 'phone' && placeholder !== undefined;
   const lastList = state.routes.findLastIndex(({ name }) => isList(name));
@@ -68,7 +70,7 @@ function PaneNavigator({
   const besideRoutes = split ? state.routes.slice(lastList + 1) : [];
   const opened = besideRoutes[0]?.params as { clusterId?: string } | undefined;
 
-  const stackOf = (routes: StackState['routes']): ReactNode => (
+  const renderStack = (routes: StackState['routes']): ReactNode => (
     <StackView
       shown={shown}
       state={{ ...state, routes, index: routes.length - 1 }}
@@ -83,14 +85,16 @@ function PaneNavigator({
       <View style={split ? [styles.list, styles[layout]] : styles.fill}>
         <OpenClusterContext value={opened?.clusterId}>
           <ShownListContext value={split && shown ? listRoutes.at(-1)?.key : undefined}>
-            {stackOf(listRoutes)}
+            {renderStack(listRoutes)}
           </ShownListContext>
         </OpenClusterContext>
       </View>
       {split && (
         <View style={styles.fill}>
           <BesideListContext value>
-            {besideRoutes.length > 0 ? stackOf(besideRoutes) : placeholder(listRoutes.at(-1)?.name)}
+            {besideRoutes.length > 0
+              ? renderStack(besideRoutes)
+              : placeholder(listRoutes.at(-1)?.name)}
           </BesideListContext>
         </View>
       )}

@@ -1,9 +1,5 @@
 import type { BottomTabNavigationEventMap } from '@react-navigation/bottom-tabs';
-import {
-  StackActions,
-  type NavigationHelpers,
-  type TabNavigationState,
-} from '@react-navigation/native';
+import { type NavigationHelpers, type TabNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -29,7 +25,7 @@ export interface TabFrameProps {
 
 /**
  * The tabs around the current screen: a bar on phones, a sidebar on tablets. Only the direction
- * changes between them, so lists stay mounted and keep their place.
+ * changes between them, so lists stay mounted and keep their scroll offset.
  */
 export function TabFrame({ state, navigation, children }: TabFrameProps): ReactNode {
   const styles = useStyles();
@@ -42,8 +38,6 @@ export function TabFrame({ state, navigation, children }: TabFrameProps): ReactN
     if (!route) return;
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (index !== state.index) navigation.navigate(route.name);
-    else if (route.state?.routes[1])
-      navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
   };
 
   return (

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { Dimensions, Platform, Share } from 'react-native';
+import { Dimensions, Linking, Platform, Share } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { rootNavigation } from '@/navigation/rootNavigation';
@@ -58,6 +58,14 @@ test('going back from any tab returns to Feed', async () => {
   await press('More', TAB_ROLE);
   act(() => rootNavigation.goBack());
   expect(rootNavigation.getCurrentRoute().name).toBe('Feed');
+});
+
+test('pressing the focused tab returns to its first screen after a deep link', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('hashmark://more/saved');
+  render(<App />);
+  await screen.findByText('No saved stories yet');
+  await press('More', TAB_ROLE);
+  await waitFor(() => expect(rootNavigation.getCurrentRoute().name).toBe('More'));
 });
 
 test('the iOS back gesture is limited to the screen edge, so rows can be swiped right', async () => {
