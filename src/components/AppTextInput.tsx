@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, useColors } from '@/theme';
 
 export function AppTextInput(props: TextInputProps): ReactNode {
@@ -12,6 +12,8 @@ export function AppTextInput(props: TextInputProps): ReactNode {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // In landscape, Android's full-screen editor would hide errors and search results.
       disableFullscreenUI
+      // On a phone, blurring closes the keyboard. On the web, it only loses the keyboard focus.
+      blurOnSubmit={Platform.select({ web: false })}
       {...props}
     />
   );

@@ -174,6 +174,14 @@ test('My Feed is whole and in order with 100 follows', async ({ page, outlets })
   expect(await scrollUntil(page, 'Story 54')).toEqual(wanted);
 });
 
+test('the mouse wheel scrolls the tag row', async ({ page, outlets }) => {
+  const [clusterId] = await outlets.publish([PARKING]);
+  await page.goto(`/story/${clusterId}`);
+  await page.getByRole('checkbox', { name: 'Like' }).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('checkbox', { name: 'Outdated' })).toBeInViewport();
+});
+
 test('a tablet opens an article beside the list, and keeps both through rotating and resizing', async ({
   newDevice,
   outlets,

@@ -101,6 +101,8 @@ test('muted words, topics and betting leave the Feed until they are unmuted', as
   await expect(page.getByText('Type a word with at least one letter or number.')).toBeVisible();
   await page.getByLabel('Word or phrase').fill(' MOCK draft');
   await page.keyboard.press('Enter');
+  await expect(button(page, 'Unmute MOCK draft')).toBeVisible();
+  await expect(page.getByLabel('Word or phrase')).toBeFocused();
   await page.getByRole('searchbox').fill('injury');
   await button(page, 'Mute Injuries').click();
   await expect(page.getByText('Muted Injuries')).toBeVisible();

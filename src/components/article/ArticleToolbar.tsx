@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Cluster } from '@domain/news/cluster';
 import { storyStrings as strings } from '@/i18n/en/story';
 import { spacing } from '@/theme';
+import { useHorizontalWheelScroll } from '@/utils/useHorizontalWheelScroll';
 import { Chip } from '../Chip';
 import { TagPills } from '../tags/TagPills';
 import { FollowTopicsSheet } from './FollowTopicsSheet';
@@ -15,9 +16,12 @@ interface ArticleToolbarProps {
 export function ArticleToolbar({ cluster }: ArticleToolbarProps): ReactNode {
   const navigation = useNavigation();
   const [following, setFollowing] = useState(false);
+  const pillRowRef = useRef<ScrollView>(null);
+  useHorizontalWheelScroll(pillRowRef);
   return (
     <View style={styles.toolbar}>
       <ScrollView
+        ref={pillRowRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.pills}

@@ -3,6 +3,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import type { WeekHeading } from '@domain/scores/weeks';
 import { scoresStrings as strings } from '@/i18n/en/scores';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
+import { useHorizontalWheelScroll } from '@/utils/useHorizontalWheelScroll';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -17,18 +18,19 @@ interface WeekPillsProps {
 export function WeekPills({ weeks, selectedKey, currentKey, onSelect }: WeekPillsProps): ReactNode {
   const styles = useStyles();
   const row = useRef<ScrollView>(null);
-  const placed = useRef(false);
+  useHorizontalWheelScroll(row);
+  const hasScrolled = useRef(false);
   const [rowWidth, setRowWidth] = useState(0);
   const [centres, setCentres] = useState<Record<string, number>>({});
   const centre = centres[selectedKey];
 
   useEffect(() => {
     if (!centre || !rowWidth) return;
-    row.current?.scrollTo({ x: Math.max(0, centre - rowWidth / 2), animated: placed.current });
-    placed.current = true;
+    row.current?.scrollTo({ x: Math.max(0, centre - rowWidth / 2), animated: hasScrolled.current });
+    hasScrolled.current = true;
   }, [centre, rowWidth]);
 
-  const notePlace = (key: string, { nativeEvent: { layout } }: LayoutChangeEvent): void =>
+  const recordCentre = (key: string, { nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setCentres((known) => ({ ...known, [key]: layout.x + layout.width / 2 }));
 
   return (
@@ -48,12 +50,12 @@ export function WeekPills({ weeks, selectedKey, currentKey, onSelect }: WeekPill
           const restingInk = key === currentKey ? 'brand' : 'muted';
           return (
             <Touchable
-              // A browser reports a new place only for a new pill, so one that moves is made anew.
+              // On the web, `onLayout` does not fire for a move, so an index change remounts the pill.
               key={`${index} ${key}`}
               role="radio"
               aria-checked={selected}
               onPress={() => onSelect(key)}
-              onLayout={(event) => notePlace(key, event)}
+              onLayout={(event) => recordCentre(key, event)}
               style={styles.target}
             >
               <View style={[styles.pill, selected && styles.selected]}>
