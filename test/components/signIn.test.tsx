@@ -56,7 +56,6 @@ test('a newcomer goes from address to code to name, and then their action resume
 
   await act(async () => useSessionStore.setState({ needsName: true }));
   await type('Display name', ' Section  114');
-  expect(screen.getByRole('button', { name: 'Create account' })).toBeDisabled();
   await press('I accept the community terms', 'checkbox');
   await press('Create account');
   expect(completeProfile).toHaveBeenCalledWith('Section 114');
@@ -65,6 +64,18 @@ test('a newcomer goes from address to code to name, and then their action resume
   const user = { id: 'fan', displayName: 'Section 114' };
   await act(async () => useSessionStore.setState({ status: 'signedIn', user, needsName: false }));
   expect(onOutcome).toHaveBeenCalledWith(true);
+});
+
+test('submitting a name without accepting the terms shows an error', async () => {
+  await openSignIn();
+  await act(async () => useSessionStore.setState({ needsName: true }));
+  await type('Display name', 'Section 114');
+  await press('Create account');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Accept the community terms/);
+  expect(completeProfile).not.toHaveBeenCalled();
+
+  // Unmounting at the name step would start a sign-out, which this file does not mock.
+  await act(async () => useSessionStore.setState({ needsName: false }));
 });
 
 test('each refusal is explained under the field, which keeps what was typed', async () => {

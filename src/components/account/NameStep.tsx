@@ -4,6 +4,7 @@ import { accountStrings, signInStrings } from '@/i18n/en/accounts';
 import { chooseName } from '@/store/accountActions';
 import { sizes, spacing } from '@/theme';
 import { openSitePage } from '@/utils/links';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -14,17 +15,22 @@ import { useFieldAttempt } from './useAttempt';
 
 export function NameStep(): ReactNode {
   const [accepts, setAccepts] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const [saved, setSaved] = useState(false);
   const { field, busy, run } = useFieldAttempt('');
 
-  const submit = async (): Promise<void> => {
+  const termsError = hasSubmitted && !accepts ? signInStrings.termsRequired : null;
+  useVoiceOverAnnouncement(termsError);
+
+  const submitName = async (): Promise<void> => {
+    setHasSubmitted(true);
     if (accepts && (await run(() => chooseName(field.value)))) setSaved(true);
   };
 
   return (
     <>
       <StepIntro title={signInStrings.nameTitle} sentence={signInStrings.nameReason} />
-      <NameField hint={accountStrings.nameHint} {...field} onSubmitEditing={submit} />
+      <NameField hint={accountStrings.nameHint} {...field} onSubmitEditing={submitName} />
       <View style={styles.termsRow}>
         <Touchable
           role="checkbox"
@@ -44,12 +50,12 @@ export function NameStep(): ReactNode {
           onPress={() => openSitePage('terms')}
         />
       </View>
-      <Button
-        label={signInStrings.finish}
-        disabled={!accepts}
-        busy={busy || saved}
-        onPress={submit}
-      />
+      {termsError && (
+        <AppText role="alert" aria-live="polite" variant="detailStrong" ink="danger">
+          {termsError}
+        </AppText>
+      )}
+      <Button label={signInStrings.finish} busy={busy || saved} onPress={submitName} />
     </>
   );
 }

@@ -28,6 +28,7 @@ export const signInStrings = {
   nameTitle: 'Pick your name',
   nameReason: 'Fans see it beside your comments. They never see your e-mail.',
   acceptTerms: 'I accept the community terms',
+  termsRequired: 'Accept the community terms to create your account.',
   read: 'Read',
   readTerms: 'Read the community terms',
   finish: 'Create account',
