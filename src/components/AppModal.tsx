@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface AppModalProps {
   label: string;
@@ -26,7 +27,7 @@ export function AppModal({ label, children, ...modalProps }: AppModalProps): Rea
       {...modalProps}
     >
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={modalProps.onRequestClose}>
-        {children}
+        <DoubleTapGuard style={styles.root}>{children}</DoubleTapGuard>
       </GestureHandlerRootView>
     </Modal>
   );

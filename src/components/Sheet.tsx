@@ -7,6 +7,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
 import { AppModal } from './AppModal';
+import { isPressSuppressed } from './DoubleTapGuard';
 import { ModalToastLayer } from './ToastLayer';
 
 const SLIDE = { duration: 220 };
@@ -36,9 +37,14 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const close: CloseSheet = useCallback((next) => {
-    afterClose.current = next;
+    // A second close request during the slide must not cancel the first one's `next`.
+    afterClose.current ??= next;
     sheet.current?.forceClose();
   }, []);
+  const handleScrimPress = (): void => {
+    if (!isPressSuppressed()) close();
+  };
+
   const finishClosing = (): void => {
     const next = afterClose.current;
     afterClose.current = undefined;
@@ -62,7 +68,7 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
         <Pressable
           role="button"
           aria-label={commonStrings.close}
-          onPress={() => close()}
+          onPress={handleScrimPress}
           style={styles.scrim}
         />
       </Animated.View>

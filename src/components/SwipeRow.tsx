@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -37,6 +37,8 @@ interface SwipeRowProps {
 /** A row that uncovers an action as it is swiped right or left, and performs it on release. */
 export function SwipeRow({ onRight, onLeft, rounded = 0, children }: SwipeRowProps): ReactNode {
   const offset = useSharedValue(0);
+  const isGuardedByAncestor = useContext(PressGuardContext);
+  const isPressGuarded = (): boolean => offset.get() !== 0 || isGuardedByAncestor();
   const minOffset = onLeft ? -Infinity : 0;
   const maxOffset = onRight ? Infinity : 0;
   const trigger = (distance: number): void => (distance > 0 ? onRight : onLeft)?.onTrigger();
@@ -61,7 +63,7 @@ export function SwipeRow({ onRight, onLeft, rounded = 0, children }: SwipeRowPro
       {onLeft && <Uncovered action={onLeft} offset={offset} direction={-1} rounded={rounded} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={sliding}>
-          <PressGuardContext value={() => offset.get() !== 0}>{children}</PressGuardContext>
+          <PressGuardContext value={isPressGuarded}>{children}</PressGuardContext>
         </Animated.View>
       </GestureDetector>
     </View>

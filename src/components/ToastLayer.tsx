@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '@domain/time';
 import { dismissToast, useToastStore, type Toast } from '@/store/toastStore';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
 import { useKeyboardHeight } from '@/utils/keyboard';
 import { AppText } from './AppText';
+import { DoubleTapGuard, isPressSuppressed } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -34,6 +35,11 @@ export function ModalToastLayer(): ReactNode {
   return toast && toast !== initialToast ? <ToastView toast={toast} /> : null;
 }
 
+/** A toast can cover a control, so a tap dismisses it. */
+function handleToastPress(): void {
+  if (!isPressSuppressed()) dismissToast();
+}
+
 interface ToastViewProps {
   toast: Toast | null;
 }
@@ -49,9 +55,9 @@ function ToastView({ toast }: ToastViewProps): ReactNode {
   };
 
   return (
-    <View role="status" style={[styles.layer, { left, right, bottom }]}>
+    <DoubleTapGuard role="status" style={[styles.layer, { left, right, bottom }]}>
       {toast && (
-        <View style={styles.toast}>
+        <Pressable accessible={false} tabIndex={-1} onPress={handleToastPress} style={styles.toast}>
           <Icon
             name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
             size={20}
@@ -67,9 +73,9 @@ function ToastView({ toast }: ToastViewProps): ReactNode {
               </AppText>
             </Touchable>
           )}
-        </View>
+        </Pressable>
       )}
-    </View>
+    </DoubleTapGuard>
   );
 }
 
@@ -89,7 +95,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.toast,
     boxShadow: colors.raisedEdge,
-    pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, maxWidth: sizes.form, paddingVertical: spacing.md, fontWeight: '600' },
   action: {

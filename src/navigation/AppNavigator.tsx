@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { commonStrings } from '@/i18n/en/common';
 import { screenTitles } from '@/i18n/en/navigation';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -63,14 +64,18 @@ export function AppNavigator(): ReactNode {
         formatter: (options) => [options?.title, commonStrings.appName].filter(Boolean).join(' · '),
       }}
     >
-      <Panes.Navigator>
-        <Panes.Screen name="Tabs" component={AppTabs} />
-        <Panes.Screen
-          name="SignIn"
-          component={SignInScreen}
-          options={{ title: screenTitles.SignIn, animation: 'slide_from_bottom' }}
-        />
-      </Panes.Navigator>
+      <DoubleTapGuard style={styles.root}>
+        <Panes.Navigator>
+          <Panes.Screen name="Tabs" component={AppTabs} />
+          <Panes.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ title: screenTitles.SignIn, animation: 'slide_from_bottom' }}
+          />
+        </Panes.Navigator>
+      </DoubleTapGuard>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -173,6 +173,15 @@ describe('a sheet', () => {
     expect(action).toHaveBeenCalledTimes(1);
   });
 
+  test('keeps the chosen action when the scrim is tapped during the slide', () => {
+    const action = jest.fn();
+    const [closeSheet] = renderContent.mock.lastCall;
+    act(() => closeSheet(action));
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
+    expect(action).toHaveBeenCalledTimes(1);
+  });
+
   test('closes when a notification navigates', () => {
     // The navigation container, mounted together with the sheet, has emitted its initial state.
     onClosed.mockClear();
@@ -184,6 +193,13 @@ describe('a sheet', () => {
     act(() => showError('Storage is full'));
     expect(screen.getByText('Storage is full')).toBeOnTheScreen();
   });
+});
+
+test('tapping a toast dismisses it', () => {
+  render(<ToastLayer />);
+  act(() => showError('Storage is full'));
+  fireEvent.press(screen.getByText('Storage is full'));
+  expect(screen.queryByText('Storage is full')).toBeNull();
 });
 
 describe('with the keyboard open', () => {

@@ -156,7 +156,8 @@ test('acceptance 9: a tag raises its count by one, and tapping it again takes it
 
   // Faster than the server counts. A different tag replaces the first.
   await rumor.click();
-  await tagPill(page, 'Like').click();
+  // A click could scroll Like to Rumor's position, and would then count as a double tap.
+  await tagPill(page, 'Like').press('Space');
   await counted({ rumor: 1, like: 1 });
   await setTag(wiredDb(), 'third', 'like', clusterId);
   await expect(tagPill(page, 'Like')).toHaveAccessibleName('Like 2');

@@ -9,6 +9,7 @@ import { openArticle } from '@/navigation/rootNavigation';
 import { appServices } from '@/platform/appServices';
 import { radius, sizes, spacing, themedStyles } from '@/theme';
 import { AppText } from '../AppText';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { Touchable } from '../Touchable';
@@ -47,7 +48,7 @@ export function PushBanner(): ReactNode {
   };
 
   return (
-    <View style={[styles.layer, { top, left, right }]}>
+    <DoubleTapGuard style={[styles.layer, { top, left, right }]}>
       <Animated.View key={message.id} role="alert" entering={FadeInUp} style={styles.banner}>
         <Touchable onPress={open} style={styles.story}>
           <IconTile
@@ -69,7 +70,7 @@ export function PushBanner(): ReactNode {
         </Touchable>
         <IconButton icon="close" ink="muted" label={pushStrings.dismiss} onPress={dismiss} />
       </Animated.View>
-    </View>
+    </DoubleTapGuard>
   );
 }
 
