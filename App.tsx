@@ -5,6 +5,7 @@ import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AfterFirstRender } from '@/components/AfterFirstRender';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MarkLoader } from '@/components/MarkLoader';
 import { PushBanner } from '@/components/push/PushBanner';
@@ -31,9 +32,11 @@ function App(): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ScreenBoundary>
             {ready ? <AppNavigator /> : <MarkLoader />}
-            <PushBanner />
-            <ToastLayer />
-            <ConfirmDialog />
+            <AfterFirstRender>
+              <PushBanner />
+              <ToastLayer />
+              <ConfirmDialog />
+            </AfterFirstRender>
           </ScreenBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>

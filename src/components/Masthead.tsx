@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, useColors } from '@/theme';
+import { AfterFirstRender } from './AfterFirstRender';
 import { AppText } from './AppText';
 import { YardLines } from './YardLines';
 
@@ -26,7 +27,9 @@ export function Masthead({ title, subtitle, actions, children }: MastheadProps):
         end={{ x: 0.7, y: 1.3 }}
         style={[styles.field, children ? styles.overlapped : null]}
       >
-        <YardLines />
+        <AfterFirstRender>
+          <YardLines />
+        </AfterFirstRender>
         <View style={styles.words}>
           <AppText role="heading" variant="title" ink="onMasthead" maxFontSizeMultiplier={1.4}>
             {title}

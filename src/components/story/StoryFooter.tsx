@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Story } from '@domain/news/story';
 import { storyStrings } from '@/i18n/en/story';
 import { sizes, spacing } from '@/theme';
+import { AfterFirstRender } from '../AfterFirstRender';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
@@ -32,27 +33,30 @@ export function StoryFooter({ story, counts = false }: StoryFooterProps): ReactN
         )}
         {counts && <TagCounts cluster={cluster} />}
       </View>
-      {counts && (
-        <Touchable
-          aria-label={storyStrings.comments(cluster.commentCount)}
-          onPress={() => openComments(story)}
-          style={styles.target}
-        >
-          <Icon name="chatbubble-outline" size={17} ink="muted" />
-          {cluster.commentCount > 0 && (
-            <AppText variant="detailStrong" ink="muted">
-              {cluster.commentCount}
-            </AppText>
-          )}
-        </Touchable>
-      )}
-      <ActionsButton story={story} />
+      <AfterFirstRender>
+        {counts && (
+          <Touchable
+            aria-label={storyStrings.comments(cluster.commentCount)}
+            onPress={() => openComments(story)}
+            style={styles.target}
+          >
+            <Icon name="chatbubble-outline" size={17} ink="muted" />
+            {cluster.commentCount > 0 && (
+              <AppText variant="detailStrong" ink="muted">
+                {cluster.commentCount}
+              </AppText>
+            )}
+          </Touchable>
+        )}
+        <ActionsButton story={story} />
+      </AfterFirstRender>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: {
+    minHeight: sizes.target + 2 * spacing.xxs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
