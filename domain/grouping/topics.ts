@@ -9,32 +9,21 @@ interface ArticleText {
 
 const SPACED_INITIALS = /\b([a-z]\.)\s(?=[a-z]\.)/gi;
 
-/** Splits texts into folded words. Folding is slow, so each distinct spelling is folded once. */
-function createFolder(): (text: string) => string[] {
-  const folded = new Map<string, string[]>();
-  return (text) => {
-    const words: string[] = [];
-    // "A. J.", "A.J." and "AJ" are one word.
-    for (const spelling of text.replace(SPACED_INITIALS, '$1').split(' ')) {
-      let own = folded.get(spelling);
-      if (!own) folded.set(spelling, (own = wordsOf(spelling)));
-      for (const word of own) words.push(word);
-    }
-    return words;
-  };
+/** Like `wordsOf`, and also treats "A. J.", "A.J." and "AJ" as the same word. */
+function tokenizeText(text: string): string[] {
+  return wordsOf(text.replace(SPACED_INITIALS, '$1'));
 }
 
 /** Gives the sorted ids of the topics whose name or alias is in a title or summary, as whole words. */
 export function createTopicMatcher(
   topics: readonly Pick<Topic, 'id' | 'name' | 'aliases'>[],
 ): (article: ArticleText) => string[] {
-  const matchableWords = createFolder();
   const index = new PhraseIndex<string>();
   for (const { id, name, aliases } of topics) {
-    for (const phrase of [name, ...aliases]) index.add(matchableWords(phrase), id);
+    for (const phrase of [name, ...aliases]) index.add(tokenizeText(phrase), id);
   }
   return ({ title, summary }) => {
-    const ids = [...index.allIn(matchableWords(title)), ...index.allIn(matchableWords(summary))];
+    const ids = [...index.allIn(tokenizeText(title)), ...index.allIn(tokenizeText(summary))];
     return [...new Set(ids)].sort();
   };
 }

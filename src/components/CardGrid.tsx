@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useLayout } from '@/theme';
+import { ListCell } from './ListCell';
 
 const MARGIN = spacing.lg;
 const GAP = spacing.md;
@@ -41,6 +42,7 @@ export function CardGrid<Item extends { id: string }>({
       ref={grid}
       numColumns={columns}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => {
         const column = index % columns;

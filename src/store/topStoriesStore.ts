@@ -8,6 +8,11 @@ import { useStoryFilter } from './storyFilter';
 
 const useTopStoriesStore = create<{ storylines: Storyline[] | null }>(() => ({ storylines: null }));
 
+/** Whether any storyline exists before blocks and mutes are applied. */
+export function useHasStorylines(): boolean {
+  return useTopStoriesStore(({ storylines }) => Boolean(storylines?.length));
+}
+
 /** The ranked storylines, kept current while `active`; null until any are known. */
 export function useTopStories(active: boolean): TopStory[] | null {
   useEffect(() => {

@@ -145,6 +145,23 @@ test('the Feed pages to its end with no gap or repeat, and refills past a blocke
   await expect(page.getByText('That’s every story')).toBeVisible();
 });
 
+test('the Tab key visits every card in order and then leaves the list', async ({ page }) => {
+  const clusters = manyClusters(25);
+  await storeClusters(clusters);
+  await page.goto('/');
+  await card(page, 'Story 0').getByRole('button').first().focus();
+
+  const visitedTitles: string[] = [];
+  const focusedElement = storyList(page).locator(':focus');
+  while ((await focusedElement.count()) > 0 && visitedTitles.length <= clusters.length) {
+    visitedTitles.push(...(await focusedElement.getByTestId('headline').allTextContents()));
+    const nextCluster = clusters[visitedTitles.length];
+    if (nextCluster) await shownText(page, `Story ${nextCluster.id}`).waitFor();
+    await page.keyboard.press('Tab');
+  }
+  expect(visitedTitles).toEqual(clusters.map(({ id }) => `Story ${id}`));
+});
+
 test('My Feed is whole and in order with 100 follows', async ({ page, outlets }) => {
   const topics = Array.from({ length: 101 }, (_, index) => ({
     id: `t${index}`,

@@ -46,6 +46,15 @@ test('Top gathers a storyline, opens its timeline, honours blocks and is remembe
   await expect(storyline).toContainText('2 stories from 4 sources');
 });
 
+test('Top explains an empty list when every source is blocked', async ({ page, outlets }) => {
+  await outlets.publish([SIGNING[0], { ...FOLLOW_UPS[0], source: SIGNING[0].source }]);
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'Top' }).tap();
+  await tap(card(page, SIGNING[0].title), 'Story actions');
+  await tap(sheet(page), /Block this source/);
+  await expect(page.getByText('Every story here is hidden')).toBeVisible();
+});
+
 test('read stories dim, new ones wait behind a pill, and a marker shows the last visit', async ({
   page,
   outlets,

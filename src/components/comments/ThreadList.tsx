@@ -11,6 +11,7 @@ import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { ListCell } from '../ListCell';
 import { MarkLoader } from '../MarkLoader';
 import { CommentRow } from './CommentRow';
 
@@ -45,6 +46,7 @@ export function ThreadList({ thread, header, onMenu }: ThreadListProps): ReactNo
         ref={list}
         data={rows}
         keyExtractor={({ comment }) => comment.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <CommentRow {...item} onMenu={onMenu} />}
         maintainVisibleContentPosition={FOLLOW_NEW_COMMENTS}
         onViewableItemsChanged={noteView}

@@ -3,6 +3,7 @@ import type { ClusterQuery } from '@domain/news/clusterQuery';
 import { feedStrings as strings } from '@/i18n/en/feed';
 import { markShown, useVisitStore } from '@/store/visitStore';
 import { EmptyState } from '../EmptyState';
+import { AllStoriesHidden } from './AllStoriesHidden';
 import { FeedMasthead } from './FeedMasthead';
 import { QueriedStories } from './QueriedStories';
 import { useListControl } from './useListControl';
@@ -25,11 +26,7 @@ export function LatestStories(): ReactNode {
       header={<FeedMasthead onRefresh={control.refreshNow} />}
       empty={
         newest ? (
-          <EmptyState
-            icon="eye-off-outline"
-            title={strings.allHidden}
-            hint={strings.allHiddenHint}
-          />
+          <AllStoriesHidden />
         ) : (
           <EmptyState icon="newspaper-outline" title={strings.empty} />
         )

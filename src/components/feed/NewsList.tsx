@@ -4,6 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode, type RefObject } fr
 import { useAdsShown } from '@/store/purchaseStore';
 import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
 import { AdBanner } from '../ads/AdBanner';
+import { ListCell } from '../ListCell';
 import { CollapsedRow } from '../story/CollapsedRow';
 import { StoryCard } from '../story/StoryCard';
 import { StoryHandlers } from '../story/StoryHandlers';
@@ -52,6 +53,7 @@ export function NewsList({ rows, listRef, ...list }: NewsListProps): ReactNode {
         data={data}
         renderItem={renderRow}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         getItemType={typeOf}
         {...KEYBOARD_LIST_PROPS}
         maintainVisibleContentPosition={{ disabled: true }}

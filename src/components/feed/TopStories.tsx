@@ -3,9 +3,10 @@ import { feedStrings as strings } from '@/i18n/en/feed';
 import { useIsShown } from '@/navigation/useIsShown';
 import { useConnectionStore } from '@/store/connectionStore';
 import { setFeedView } from '@/store/feedViewStore';
-import { useTopStories } from '@/store/topStoriesStore';
+import { useHasStorylines, useTopStories } from '@/store/topStoriesStore';
 import { EmptyState } from '../EmptyState';
 import { SkeletonCards } from '../SkeletonCards';
+import { AllStoriesHidden } from './AllStoriesHidden';
 import { FeedMasthead } from './FeedMasthead';
 import { LoadFailure } from './LoadFailure';
 import { NewsList } from './NewsList';
@@ -13,6 +14,7 @@ import type { Row } from './rows';
 
 export function TopStories(): ReactNode {
   const topStories = useTopStories(useIsShown());
+  const hasStorylines = useHasStorylines();
   const online = useConnectionStore((state) => state.online);
   const rows = useMemo(
     () =>
@@ -25,7 +27,9 @@ export function TopStories(): ReactNode {
   );
 
   const waiting = online ? <SkeletonCards /> : <LoadFailure />;
-  const empty = (
+  const empty = hasStorylines ? (
+    <AllStoriesHidden />
+  ) : (
     <EmptyState
       icon="flame-outline"
       title={strings.topEmpty}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Topic } from '@domain/news/catalogue';
 import { sizes, spacing } from '@/theme';
 import { KEYBOARD_LIST_PROPS } from '@/utils/keyboard';
+import { ListCell } from '../ListCell';
 import { TopicHeading } from './TopicHeading';
 import { TopicRow } from './TopicRow';
 
@@ -42,6 +43,7 @@ export function TopicList({ topics, header, empty }: TopicListProps): ReactNode 
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : `topic:${row.topic.id}`)}
+      CellRendererComponent={ListCell}
       getItemType={(row) => typeof row}
       ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
       ListEmptyComponent={empty}

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { ListCell } from '@/components/ListCell';
 import { SavedCard } from '@/components/saved/SavedCard';
 import { Screen } from '@/components/Screen';
 import { SkeletonCards } from '@/components/SkeletonCards';
@@ -41,6 +42,7 @@ export function SavedScreen(): ReactNode {
         data={stories}
         renderItem={({ item }) => <SavedCard story={item} />}
         keyExtractor={({ clusterId }) => clusterId}
+        CellRendererComponent={ListCell}
         // Holding the position would put a story restored by Undo above the top edge.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
