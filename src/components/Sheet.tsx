@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { isPressSuppressed } from './DoubleTapGuard';
 import { ModalToastLayer } from './ToastLayer';
 
 const SLIDE = { duration: 220 };
+const CLOSED_INDEX = -1;
 const MAX_HEIGHT_SHARE = 0.88;
 
 /** Slides the sheet away, and only then runs `next`, which may navigate or open a dialog. */
@@ -33,17 +34,8 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
   const [visible, setVisible] = useState(true);
   const sheet = useRef<BottomSheet>(null);
   const afterClose = useRef<() => void>(undefined);
-  const animatedIndex = useSharedValue(-1);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-
-  const close: CloseSheet = useCallback((next) => {
-    // A second close request during the slide must not cancel the first one's `next`.
-    afterClose.current ??= next;
-    sheet.current?.forceClose();
-  }, []);
-  const handleScrimPress = (): void => {
-    if (!isPressSuppressed()) close();
-  };
 
   const finishClosing = (): void => {
     const next = afterClose.current;
@@ -53,6 +45,17 @@ export function Sheet({ label, onClosed, children }: SheetProps): ReactNode {
   };
   // iOS cannot present a dialog or the share sheet until this modal has reported `onDismiss`.
   const handleSlideOut = (): void => (Platform.OS === 'ios' ? setVisible(false) : finishClosing());
+
+  const close: CloseSheet = (next) => {
+    // A second close request during the slide must not cancel the first one's `next`.
+    afterClose.current ??= next;
+    // `forceClose` does nothing until the sheet has been measured and has started to open.
+    if (animatedIndex.get() <= CLOSED_INDEX) handleSlideOut();
+    else sheet.current?.forceClose();
+  };
+  const handleScrimPress = (): void => {
+    if (!isPressSuppressed()) close();
+  };
 
   // A notification or a deep link can navigate while the sheet is open.
   useEffect(() => rootNavigation.addListener('state', onClosed), [onClosed]);

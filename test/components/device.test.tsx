@@ -158,11 +158,23 @@ describe('a sheet', () => {
   });
   afterEach(() => warn.mockRestore());
 
+  function finishOpening() {
+    act(() => screen.UNSAFE_getByType(BottomSheet.type).props.animatedIndex.set(0));
+  }
+
+  test('closes on a request that arrives before it has been measured', () => {
+    onClosed.mockClear();
+    act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+    if (isIos) expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+    else expect(onClosed).toHaveBeenCalled();
+  });
+
   test('dismisses the keyboard', () => {
     expect(Keyboard.dismiss).toHaveBeenCalled();
   });
 
   test('runs the chosen action after sliding out, and on iOS only after onDismiss', () => {
+    finishOpening();
     const action = jest.fn();
     const [closeSheet] = renderContent.mock.lastCall;
     act(() => closeSheet(action));
@@ -174,6 +186,7 @@ describe('a sheet', () => {
   });
 
   test('keeps the chosen action when the scrim is tapped during the slide', () => {
+    finishOpening();
     const action = jest.fn();
     const [closeSheet] = renderContent.mock.lastCall;
     act(() => closeSheet(action));

@@ -96,7 +96,9 @@ test('acceptance 4: a topic followed from a card fills My Feed with its stories 
 
   await headlines(page).tap();
   await tap(page, 'Follow topics');
-  await sheet(page).getByRole('checkbox', { name: 'Follow Tavish Okonde' }).press('Space');
+  const followPlayer = sheet(page).getByRole('checkbox', { name: 'Follow Tavish Okonde' });
+  await expect(followPlayer).toBeInViewport();
+  await followPlayer.press('Space');
   await page.keyboard.press('Escape');
   await tap(page, 'Back');
   await expect(page.getByText('Following 2 topics')).toBeVisible();

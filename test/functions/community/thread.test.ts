@@ -9,6 +9,9 @@ import { aComment } from '../../support/community/documents';
 import { openRules } from '../../support/rules';
 
 vi.mock('@react-native-community/netinfo', () => ({ default: {} }));
+vi.mock('react-native', () => ({
+  AppState: { currentState: 'active', addEventListener: () => ({ remove() {} }) },
+}));
 
 const { seed, as } = await openRules();
 provideServices({ firebase: { db: as('owner') } } as AppServices);
