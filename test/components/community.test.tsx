@@ -38,9 +38,9 @@ const toast = () => useToastStore.getState().toast?.message;
 const press = (role: 'button' | 'checkbox', name: string | RegExp) =>
   userEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
 
-const start = () => Promise.all([outbox.load(OUTBOX_KINDS), startDrafts(), startTags()]);
+const startStores = () => Promise.all([outbox.load(OUTBOX_KINDS), startDrafts(), startTags()]);
 
-beforeAll(start);
+beforeAll(startStores);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -157,7 +157,7 @@ test('a draft, a tag and queued items stored in version 1 open whole', async () 
       '{"id":"b","version":1,"value":{"id":"b","position":2,"kind":"tag","payload":{"clusterId":"other","type":"like","counts":{"like":1}}}}',
     ],
   ]);
-  await start();
+  await startStores();
 
   render(
     <>

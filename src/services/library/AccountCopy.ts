@@ -90,12 +90,12 @@ export class AccountCopy<T> {
   async commit(changes: readonly Change<T>[]): Promise<void> {
     const outcome: AccountEntries<T> = new Map();
     let clockError: number | undefined;
-    // A batch doesn't read what a current copy says is absent. Should another device have just
-    // written it, the rules refuse the stale revision, and the merge tries that entry alone.
-    const trustCopy = this.caughtUp && changes.length > 1;
+    // While `caughtUp`, a batch skips reading ids that are not in `entries`. If another device has
+    // just written one, the rules reject the stale revision and the merge retries that entry alone.
+    const skipAbsentIds = this.caughtUp && changes.length > 1;
     const entryIds = changes
       .map(({ entryId }) => entryId)
-      .filter((entryId) => !trustCopy || this.entries.has(entryId));
+      .filter((entryId) => !skipAbsentIds || this.entries.has(entryId));
     await this.deps.server.transact(this.shelf, entryIds, async (current) => {
       const writes: AccountEntries<T> = new Map();
       for (const change of changes) {

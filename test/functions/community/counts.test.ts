@@ -89,11 +89,11 @@ describe('counts', () => {
       addComment(db, fan, { authorId: fan }).then(() => () => reconcileComment(db, fan, now)),
       setTag(db, fan, TAG_TYPES[index % 5]!).then(() => () => reconcileTag(db, `story_${fan}`)),
     ]);
-    const waiting = triggers.values();
-    const instance = async () => {
-      for (const trigger of waiting) await deliver(await trigger);
+    const pendingTriggers = triggers.values();
+    const runWorker = async () => {
+      for (const trigger of pendingTriggers) await deliver(await trigger);
     };
-    await Promise.all(Array.from({ length: 16 }, instance));
+    await Promise.all(Array.from({ length: 16 }, runWorker));
     expect(await countsOf(db)).toEqual({
       commentCount: 300,
       tagCounts: { like: 60, must_read: 60, rumor: 60, biased: 60, outdated: 60 },
