@@ -1,5 +1,5 @@
 import { MAX_MUTED_WORD_LENGTH, MAX_MUTED_WORDS, type MutedWordFault } from '@domain/library/mutes';
-import { counted } from './common';
+import { counted, formatCount } from './common';
 
 const day = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 
@@ -22,7 +22,7 @@ export const libraryStrings = {
 
 export const topicStrings = {
   search: 'Search players and subjects',
-  following: (count: number): string => `Following ${count.toLocaleString('en-US')}`,
+  following: (count: number): string => `Following ${formatCount(count)}`,
   filters: { following: 'Following', player: 'Players', subject: 'Subjects' },
   follow: 'Follow',
   notify: 'Notify',

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted, formatCount } from './common';
 
 export const staffStrings = {
   moderatorsOnly: 'For moderators only',
@@ -58,5 +58,5 @@ export const staffStrings = {
   died: (name: string): string => `Its last run timed out or crashed. See the logs of ${name}.`,
   /** A count that a job reported under a name such as `newArticles`. */
   jobCount: (name: string, count: number): string =>
-    `${name.replace(/[A-Z]/g, ' $&').toLowerCase()}: ${count.toLocaleString('en-US')}`,
+    `${name.replace(/[A-Z]/g, ' $&').toLowerCase()}: ${formatCount(count)}`,
 };
