@@ -1,8 +1,11 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-
 /** Google's auth library sets no error code, so its failures are recognised by message. */
 const CREDENTIAL_ERROR_PATTERN =
   /default credentials|credential (file|implementation)|^The file at |incoming JSON object|invalid_grant|UNAUTHENTICATED/i;
+
+// Importing `GrpcStatus` would load the Firestore SDK at startup, also for commands that skip it.
+const GRPC_NOT_FOUND = 5;
+const GRPC_PERMISSION_DENIED = 7;
+const GRPC_UNAVAILABLE = 14;
 
 /** Returns one sentence for a credential or connection `error`, or null for any other error. */
 export function describeProjectError(error: unknown, projectId: string): string | null {
@@ -14,13 +17,13 @@ export function describeProjectError(error: unknown, projectId: string): string 
     );
   }
   switch ('code' in error && error.code) {
-    case GrpcStatus.NOT_FOUND:
+    case GRPC_NOT_FOUND:
     case 'auth/project-not-found':
       return `Firebase answered "not found" for ${projectId}: check the project id and that its database exists.`;
-    case GrpcStatus.PERMISSION_DENIED:
+    case GRPC_PERMISSION_DENIED:
     case 'auth/insufficient-permission':
       return `Your Google credentials have no access to ${projectId}: check the project id and your IAM roles.`;
-    case GrpcStatus.UNAVAILABLE:
+    case GRPC_UNAVAILABLE:
     case 'app/network-error':
       return `Can't reach ${projectId}: check your connection, then run the command again.`;
     default:
